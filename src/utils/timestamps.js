@@ -1,0 +1,4 @@
+/** The current time in the stored format: ISO 8601 in UTC. */
+export function getTimestamp() {
+  return new Date().toISOString();
+}
