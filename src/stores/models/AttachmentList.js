@@ -1,0 +1,8 @@
+import {types} from 'mobx-state-tree';
+
+const AttachmentList = types
+  .model('AttachmentList')
+  .volatile(() => ({}))
+  .actions(() => ({async loadContent() {}}));
+
+export default AttachmentList;

@@ -1,0 +1,124 @@
+import {flow, getEnv, types} from 'mobx-state-tree';
+import {updateLastPageIndex} from '../../database/book_repository';
+import * as pageRepository from '../../database/page_repository';
+import {logError} from '../../utils/app_error';
+import {createId} from '../../utils/ids';
+import {clampNumber} from '../../utils/numbers';
+import {getStores, runOperation} from '../operations';
+import NoteEditor from './NoteEditor';
+
+/** The book in the reader: the order of its pages, and the page on show. */
+const OpenBook = types
+  .model('OpenBook', {
+    id: types.string,
+    currentIndex: 0,
+    editor: types.optional(NoteEditor, {}),
+  })
+  .volatile(() => ({pageIds: [], currentPage: null, isLoaded: false}))
+  .views(self => ({
+    /** The book's row in the Library store; undefined once the book is deleted. */
+    get row() {
+      return getStores(self).library.getBook(self.id);
+    },
+
+    get pageCount() {
+      return self.pageIds.length;
+    },
+
+    get isEmpty() {
+      return self.pageCount === 0;
+    },
+  }))
+  .actions(self => {
+    const {database} = getEnv(self);
+    const {autosave, library, openPages, search, settings} = getStores(self);
+
+    function savePosition() {
+      const {id, currentIndex} = self;
+      return database
+        .runTransaction(transaction =>
+          updateLastPageIndex(transaction, id, currentIndex),
+        )
+        .catch(logError);
+    }
+
+    return {
+      /** Ends editing, saves, and lets the search index catch up. */
+      async leavePage() {
+        self.editor.releaseDocument();
+        await autosave.flushEdits();
+        search.scheduleIndexing();
+      },
+
+      goToIndex(index) {
+        const previousIndex = self.currentIndex;
+        self.currentIndex = clampNumber(index, 0, self.pageCount - 1);
+        const pageId = self.pageIds[self.currentIndex];
+        if (pageId !== self.currentPage?.id) {
+          self.leavePage();
+          self.currentPage =
+            pageId === undefined ? null : openPages.getPage(pageId);
+        }
+        if (self.currentIndex !== previousIndex) {
+          savePosition();
+        }
+      },
+
+      /** Shows `pageId` if `pageIds` has it, and otherwise keeps the current index. */
+      setPageIds(pageIds, pageId = self.currentPage?.id) {
+        const index = pageIds.indexOf(pageId);
+        self.pageIds = pageIds;
+        self.isLoaded = true;
+        self.goToIndex(index === -1 ? self.currentIndex : index);
+      },
+
+      loadPages(pageId) {
+        return runOperation(self, async () => {
+          self.setPageIds(
+            await pageRepository.listPageIds(database, self.id),
+            pageId,
+          );
+        });
+      },
+
+      /** Inserts a page after the current one and shows it. A note opens in the editor. */
+      addPage: flow(function* (type) {
+        const row = {
+          id: createId(),
+          bookId: self.id,
+          type,
+          zoom: settings.defaultZoom,
+        };
+        const index = self.isEmpty ? 0 : self.currentIndex + 1;
+        const isCommitted = yield library.commitChange(transaction =>
+          pageRepository.insertPage(transaction, row, index),
+        );
+        if (isCommitted) {
+          const page = openPages.getPage(row.id);
+          yield page.loadPage();
+          yield self.loadPages(row.id);
+          if (type === 'note') {
+            self.editNote(page);
+          }
+        }
+        return isCommitted;
+      }),
+
+      /** Ignores a request for a page that is no longer on show, or failed to load. */
+      editNote(page, caret) {
+        if (page === self.currentPage && page.isLoaded) {
+          self.editor.startEditing(page, caret);
+        }
+      },
+
+      deletePage: flow(function* (pageId) {
+        yield library.commitChange(transaction =>
+          pageRepository.deletePage(transaction, self.id, pageId),
+        );
+        yield self.loadPages();
+        yield getStores(self).cleanUpAfterDeletion();
+      }),
+    };
+  });
+
+export default OpenBook;
