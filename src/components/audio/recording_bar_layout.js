@@ -1,0 +1,3 @@
+export default function RecordingBarLayout({children}) {
+  return children;
+}

@@ -1,0 +1,115 @@
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {RADIUS, SHADOWS} from '../../theme/metrics';
+import {useServices} from '../app_context';
+import {IsDraggedContext} from './touchable';
+import {useStableCallback} from './use_stable_callback';
+
+export const DRAG_LONG_PRESS_MS = 300;
+
+const LIFTED_SCALE = 1.03;
+const DROP_SPRING = {duration: 150, dampingRatio: 1, mass: 1};
+
+// Without a threshold, the list's pan gesture also takes row swipes and page turns.
+const ACTIVATION_DISTANCE = 10;
+
+function getRowKey(row) {
+  return row.id;
+}
+
+function LiftedRow({isDragging, style, children}) {
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [
+      {scale: withTiming(isDragging ? LIFTED_SCALE : 1, {duration: 120})},
+    ],
+  }));
+  return (
+    <Animated.View style={[style, isDragging && styles.lifted, scaleStyle]}>
+      <IsDraggedContext value={isDragging}>{children}</IsDraggedContext>
+    </Animated.View>
+  );
+}
+
+/**
+ * A virtualized list that reorders by drag. Rows need an `id`.
+ *
+ * `renderRow({row, isDragging, startDrag, moveActions})` should be
+ * memoized. It calls `startDrag` from a long press or a DragHandle, and gives
+ * `moveActions` to `getAccessibilityActionProps`.
+ * `onMove({row, fromIndex, toIndex})` must update `rows` synchronously.
+ */
+export default function SortableList({
+  rows,
+  renderRow,
+  onMove,
+  rowStyle,
+  ...listProps
+}) {
+  const {haptics} = useServices();
+  const [isDragging, setIsDragging] = useState(false);
+
+  const reportMove = useStableCallback((fromIndex, toIndex) => {
+    if (toIndex !== fromIndex && toIndex >= 0 && toIndex < rows.length) {
+      onMove({row: rows[fromIndex], fromIndex, toIndex});
+    }
+  });
+
+  function handleDragBegin() {
+    haptics.playTick();
+    setIsDragging(true);
+  }
+
+  function handleDragEnd({from, to}) {
+    setIsDragging(false);
+    reportMove(from, to);
+  }
+
+  const renderItem = useCallback(
+    ({item, getIndex, drag, isActive}) => (
+      <LiftedRow isDragging={isActive} style={rowStyle}>
+        {renderRow({
+          row: item,
+          isDragging: isActive,
+          startDrag: drag,
+          moveActions: [
+            {
+              label: 'Move up',
+              onPress: () => reportMove(getIndex(), getIndex() - 1),
+            },
+            {
+              label: 'Move down',
+              onPress: () => reportMove(getIndex(), getIndex() + 1),
+            },
+          ],
+        })}
+      </LiftedRow>
+    ),
+    [renderRow, reportMove, rowStyle],
+  );
+
+  return (
+    <DraggableFlatList
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.fill}
+      style={styles.fill}
+      windowSize={5}
+      {...listProps}
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderItem}
+      activationDistance={ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
+      // The scroll gesture would otherwise cancel the drag.
+      enabled={!isDragging}
+      onDragBegin={handleDragBegin}
+      onDragEnd={handleDragEnd}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  lifted: {borderRadius: RADIUS.card, boxShadow: SHADOWS.lifted},
+});

@@ -1,0 +1,100 @@
+import {observer} from 'mobx-react';
+import {ScrollView, View} from 'react-native';
+import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
+import ArrowUturnRightIcon from 'react-native-heroicons/outline/ArrowUturnRightIcon';
+import ListBulletIcon from 'react-native-heroicons/outline/ListBulletIcon';
+import {RADIUS, SPACING} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/use_theme';
+import IconButton from '../common/icon_button';
+import {
+  BoldIcon,
+  HeadingIcon,
+  HighlightIcon,
+  IndentIcon,
+  ItalicIcon,
+  NumberedListIcon,
+  OutdentIcon,
+  StrikeIcon,
+} from './format_icons';
+
+const FORMAT_BUTTONS = [
+  {commandName: 'undo', label: 'Undo', icon: ArrowUturnLeftIcon},
+  {commandName: 'redo', label: 'Redo', icon: ArrowUturnRightIcon},
+  {commandName: 'bold', label: 'Bold', icon: BoldIcon},
+  {commandName: 'italic', label: 'Italic', icon: ItalicIcon},
+  {commandName: 'strike', label: 'Strikethrough', icon: StrikeIcon},
+  {commandName: 'highlight', label: 'Highlight', icon: HighlightIcon},
+  {commandName: 'heading', label: 'Heading', icon: HeadingIcon},
+  {commandName: 'bulletList', label: 'Bulleted list', icon: ListBulletIcon},
+];
+
+const LIST_BUTTONS = [
+  {commandName: 'outdent', label: 'Outdent', icon: OutdentIcon},
+  {commandName: 'indent', label: 'Indent', icon: IndentIcon},
+  {commandName: 'orderedList', label: 'Numbered list', icon: NumberedListIcon},
+];
+
+/** The formatting buttons, with a second row while the caret is in a list. */
+function EditorToolbar({editor}) {
+  const styles = useStyles();
+  const {activeCommands, disabledCommands} = editor.toolbarState;
+  const isInList =
+    activeCommands.includes('bulletList') ||
+    activeCommands.includes('orderedList');
+
+  function renderButton({commandName, label, icon}) {
+    const isActive = activeCommands.includes(commandName);
+    return (
+      <IconButton
+        key={commandName}
+        icon={icon}
+        label={isActive ? `${label}, on` : label}
+        color={isActive ? 'accentText' : 'text'}
+        isDisabled={disabledCommands.includes(commandName)}
+        onPress={() => editor.runCommand(commandName)}
+        style={isActive && styles.activeButton}
+      />
+    );
+  }
+
+  return (
+    <View role="toolbar" aria-label="Formatting" style={styles.toolbar}>
+      {isInList && (
+        <View style={styles.listRow}>{LIST_BUTTONS.map(renderButton)}</View>
+      )}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.formatRow}>
+        {FORMAT_BUTTONS.map(renderButton)}
+      </ScrollView>
+    </View>
+  );
+}
+
+export default observer(EditorToolbar);
+
+const useStyles = createStylesHook(({colors}) => ({
+  toolbar: {
+    marginTop: SPACING.sm,
+    marginHorizontal: SPACING.sm,
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surfaceRaised,
+  },
+  listRow: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: 2,
+    padding: 3,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  formatRow: {flexGrow: 1, justifyContent: 'space-between', padding: 3},
+  activeButton: {
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accentSurface,
+  },
+}));

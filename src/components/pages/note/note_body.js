@@ -1,0 +1,141 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {useEffect, useRef, useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
+import {NOTE_TYPOGRAPHY} from '../../../theme/typography';
+import AppText from '../../common/app_text';
+import {useStableCallback} from '../../common/use_stable_callback';
+import NoteHtmlProvider, {getParagraphFont} from './note_html_provider';
+import NoteParagraph from './note_paragraph';
+import {useNoteParagraphs} from './use_note_paragraphs';
+import {useSingleTap} from './use_single_tap';
+import {useTextScale} from './use_text_scale';
+
+const EMPTY_NOTE_HTML = '<p></p>';
+
+function measureOrigin(view) {
+  return new Promise(resolve => {
+    view.measure((x, y, width, height, pageX, pageY) =>
+      resolve({pageX, pageY}),
+    );
+  });
+}
+
+/** The reading view of a note. A single tap opens the editor at the tapped position. */
+function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
+  const {note} = page;
+  const {displayedHtml, scrollAnchor} = note;
+  const textScale = useTextScale(page.zoom);
+  const singleTap = useSingleTap();
+  const bodyRef = useRef(null);
+  const listRef = useRef(null);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [textHeight, setTextHeight] = useState(0);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const {paragraphs, loadMoreParagraphs} = useNoteParagraphs(
+    displayedHtml === EMPTY_NOTE_HTML ? '' : displayedHtml,
+    scrollAnchor?.paragraphIndex,
+  );
+
+  useEffect(() => {
+    if (scrollAnchor && isListLoaded) {
+      listRef.current.scrollToIndex({
+        index: scrollAnchor.paragraphIndex,
+        viewOffset: -scrollAnchor.paragraphTop,
+      });
+      note.setScrollAnchor(null);
+    }
+  }, [isListLoaded, note, scrollAnchor]);
+
+  const handleParagraphPress = useStableCallback(
+    (paragraphIndex, paragraphView, {pageX, pageY}) => {
+      singleTap.handlePress(async () => {
+        const [body, paragraph] = await Promise.all(
+          [bodyRef.current, paragraphView].map(measureOrigin),
+        );
+        onEditNote(page, {
+          paragraphIndex,
+          paragraphTop: paragraph.pageY - body.pageY,
+          x: pageX - body.pageX,
+          y: pageY - body.pageY,
+        });
+      });
+    },
+  );
+
+  function renderParagraph({item, index}) {
+    return (
+      <NoteParagraph
+        paragraph={item}
+        index={index}
+        textScale={textScale}
+        bookColor={bookColor}
+        onPressIn={singleTap.handlePressIn}
+        onPress={isReadOnly ? undefined : handleParagraphPress}
+      />
+    );
+  }
+
+  // Fills the page below the text, so that a tap anywhere on it starts editing.
+  const footer = (
+    <Pressable
+      role="button"
+      aria-label="Edit note"
+      aria-hidden={isReadOnly && paragraphs.length > 0}
+      disabled={isReadOnly}
+      onPressIn={singleTap.handlePressIn}
+      onPress={() => singleTap.handlePress(() => onEditNote(page))}
+      style={[
+        styles.footer,
+        {minHeight: Math.max(bodyHeight - textHeight, MIN_TOUCH_SIZE)},
+      ]}>
+      {paragraphs.length === 0 && (
+        <AppText
+          color="textSecondary"
+          allowFontScaling={false}
+          style={getParagraphFont('p', textScale)}>
+          {isReadOnly ? 'This page is blank.' : 'Tap to start writing'}
+        </AppText>
+      )}
+    </Pressable>
+  );
+
+  return (
+    <View
+      ref={bodyRef}
+      role="group"
+      aria-label="Note text"
+      collapsable={false}
+      onLayout={({nativeEvent}) => setBodyHeight(nativeEvent.layout.height)}
+      style={styles.body}>
+      <NoteHtmlProvider textScale={textScale}>
+        <FlashList
+          ref={listRef}
+          data={paragraphs}
+          renderItem={renderParagraph}
+          ListFooterComponent={footer}
+          keyboardShouldPersistTaps="always"
+          onLoad={() => setIsListLoaded(true)}
+          onContentSizeChange={() =>
+            setTextHeight(
+              Math.ceil(listRef.current.getChildContainerDimensions().height),
+            )
+          }
+          onEndReached={loadMoreParagraphs}
+          onEndReachedThreshold={3}
+        />
+      </NoteHtmlProvider>
+    </View>
+  );
+}
+
+export default observer(NoteBody);
+
+const styles = StyleSheet.create({
+  body: {flex: 1},
+  footer: {
+    paddingTop: NOTE_TYPOGRAPHY.padding.top,
+    paddingHorizontal: NOTE_TYPOGRAPHY.padding.horizontal,
+  },
+});

@@ -1,0 +1,38 @@
+import {useEffect, useMemo} from 'react';
+import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
+
+/**
+ * Tells a single tap from a double tap across several Pressables. Each calls
+ * `handlePressIn`, and passes its action to `handlePress`. This uses presses,
+ * not a tap gesture, so that a link inside the text can take the touch first.
+ */
+export function useSingleTap() {
+  const singleTap = useMemo(() => {
+    let timer = null;
+    let isSecondTap = false;
+
+    function cancelAction() {
+      clearTimeout(timer);
+      timer = null;
+    }
+
+    return {
+      cancelAction,
+      handlePressIn() {
+        isSecondTap = timer !== null;
+        cancelAction();
+      },
+      handlePress(action) {
+        if (!isSecondTap) {
+          timer = setTimeout(() => {
+            timer = null;
+            action();
+          }, DOUBLE_TAP_DELAY_MS);
+        }
+      },
+    };
+  }, []);
+
+  useEffect(() => singleTap.cancelAction, [singleTap]);
+  return singleTap;
+}

@@ -1,0 +1,67 @@
+import {observer} from 'mobx-react';
+import {useLayoutEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {MAX_ZOOM, MIN_ZOOM} from '../../utils/zoom';
+
+export const DOUBLE_TAP_DELAY_MS = 250;
+const DOUBLE_TAP_MAX_DISTANCE = 24;
+
+/**
+ * A pinch scales `children` as a transform, then sets `page.zoom`, at which they
+ * reflow. A zoomed page therefore never pans sideways. A double tap resets it.
+ */
+function ZoomArea({page, children}) {
+  const {zoom, setZoom} = page;
+  const pinchScale = useSharedValue(1);
+
+  useLayoutEffect(() => {
+    pinchScale.value = 1;
+  }, [pinchScale, zoom]);
+
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch()
+      .onUpdate(({scale}) => {
+        pinchScale.value = clamp(zoom * scale, MIN_ZOOM, MAX_ZOOM) / zoom;
+      })
+      .onEnd(() => {
+        scheduleOnRN(setZoom, zoom * pinchScale.value);
+      });
+    const doubleTap = Gesture.Tap()
+      .enabled(zoom !== MIN_ZOOM)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_DELAY_MS)
+      .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
+      .onStart(() => {
+        scheduleOnRN(setZoom, MIN_ZOOM);
+      });
+    return Gesture.Race(pinch, doubleTap);
+  }, [pinchScale, setZoom, zoom]);
+
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{scale: pinchScale.value}],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.area}>
+        <Animated.View style={[styles.content, scaleStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default observer(ZoomArea);
+
+const styles = StyleSheet.create({
+  area: {flex: 1, overflow: 'hidden'},
+  content: {flex: 1, transformOrigin: 'left top'},
+});

@@ -1,0 +1,46 @@
+import {observer} from 'mobx-react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
+import {useStore} from '../app_context';
+import Button from '../common/button';
+import ScreenHeader from '../header/screen_header';
+import {useIsKeyboardVisible} from '../keyboard/use_is_keyboard_visible';
+import ReaderMenu from './reader_menu';
+
+function ReaderHeader({book}) {
+  const {library} = useStore();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const {isEditing, stopEditing} = book.editor;
+  const subtitle = isEditing
+    ? `Page ${book.currentIndex + 1} of ${book.pageCount}`
+    : library.getCategory(book.row.categoryId)?.name;
+
+  function finishTyping() {
+    stopEditing();
+    Keyboard.dismiss();
+  }
+
+  const doneButton = (
+    <Button
+      variant="text"
+      label="Done"
+      maxFontScale={MAX_BAR_FONT_SCALE}
+      onPress={finishTyping}
+      style={styles.doneButton}
+    />
+  );
+
+  return (
+    <ScreenHeader
+      title={book.row.name}
+      subtitle={subtitle}
+      right={
+        isEditing || isKeyboardVisible ? doneButton : <ReaderMenu book={book} />
+      }
+    />
+  );
+}
+
+export default observer(ReaderHeader);
+
+const styles = StyleSheet.create({doneButton: {marginRight: 10}});

@@ -1,0 +1,35 @@
+import {NitroSQLite, open} from 'react-native-nitro-sqlite';
+import {DATA_DIRECTORY_NAME} from './file_system';
+
+// `location` is relative to the directory that the fs library calls DocumentDirectoryPath.
+const CONNECTION_OPTIONS = {
+  name: 'notebook.sqlite',
+  location: DATA_DIRECTORY_NAME,
+};
+
+function openConnection() {
+  try {
+    return open(CONNECTION_OPTIONS);
+  } catch (error) {
+    if (!/already open/i.test(error.message)) {
+      throw error;
+    }
+    // The native connection outlives a reload of the JavaScript runtime.
+    NitroSQLite.native.close(CONNECTION_OPTIONS.name);
+    return open(CONNECTION_OPTIONS);
+  }
+}
+
+export function createDatabase() {
+  let connection = null;
+  return {
+    async open() {
+      connection = openConnection();
+    },
+
+    async execute(sql, parameters = []) {
+      const {rows} = await connection.executeAsync(sql, parameters);
+      return rows._array;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import {Platform} from 'react-native';
+import {
+  check,
+  openSettings,
+  PERMISSIONS,
+  request,
+  RESULTS,
+} from 'react-native-permissions';
+
+// Android takes pictures through the system camera app, which needs no permission.
+const PERMISSIONS_BY_PLATFORM = {
+  ios: {microphone: PERMISSIONS.IOS.MICROPHONE, camera: PERMISSIONS.IOS.CAMERA},
+  android: {microphone: PERMISSIONS.ANDROID.RECORD_AUDIO, camera: null},
+};
+
+async function resolveIsGranted(getStatus, permissionName) {
+  const permission = PERMISSIONS_BY_PLATFORM[Platform.OS][permissionName];
+  return (
+    permission === null || (await getStatus(permission)) === RESULTS.GRANTED
+  );
+}
+
+/** `permissionName` is 'microphone' or 'camera'. */
+export function createPermissions() {
+  return {
+    /** Resolves with whether the permission is granted, and shows no dialog. */
+    checkPermission: permissionName => resolveIsGranted(check, permissionName),
+
+    /** Shows the system dialog if it may, and resolves with whether the permission is granted. */
+    requestPermission: permissionName =>
+      resolveIsGranted(request, permissionName),
+
+    openSettings: () => openSettings('application'),
+  };
+}

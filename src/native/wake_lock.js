@@ -1,0 +1,11 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+
+export function createWakeLock() {
+  return {
+    setActive: isActive =>
+      isActive ? activateKeepAwake() : deactivateKeepAwake(),
+  };
+}
