@@ -1,0 +1,32 @@
+// React Native has setImmediate. Without it, mobx-state-tree settles each flow with a timer.
+import 'setimmediate';
+import {BackHandler} from 'react-native';
+
+// react-native-web's BackHandler only logs an error. Here Escape is Android's
+// back button: the newest listener runs first, until one handles the press.
+const backListeners = new Set();
+
+BackHandler.addEventListener = (eventName, listener) => {
+  backListeners.add(listener);
+  return {remove: () => backListeners.delete(listener)};
+};
+
+window.addEventListener(
+  'keydown',
+  event => {
+    if (event.key === 'Escape' && !document.querySelector(':popover-open')) {
+      [...backListeners].reverse().some(listener => listener());
+    }
+  },
+  {capture: true},
+);
+
+// A long press starts a drag, not the browser's menu.
+window.addEventListener('contextmenu', event => {
+  if (
+    event.pointerType === 'touch' &&
+    !event.target.closest('input, textarea')
+  ) {
+    event.preventDefault();
+  }
+});

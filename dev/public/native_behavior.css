@@ -1,0 +1,63 @@
+/* Makes the browser treat touches, focus and text inputs as a phone does. */
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  touch-action: pan-x pan-y;
+  font-family: Roboto, sans-serif;
+}
+
+.device-screen {
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.device-screen * {
+  scrollbar-width: none;
+}
+
+.device-screen :is(input, textarea) {
+  outline: none;
+  caret-color: #ff8800;
+}
+
+/* A multiline TextInput grows with its text. */
+.device-screen textarea {
+  field-sizing: content;
+}
+
+/* A page that is not on show takes no focus. */
+.device-screen [aria-hidden='true'][style*='opacity: 0;'] {
+  visibility: hidden;
+}
+
+/* Gesture Handler disables scrolling on its views; on a phone it does not. */
+.device-screen [style*='touch-action: none'] {
+  touch-action: pan-x pan-y !important;
+}
+
+/*
+ * react-native-web names a class by a hash of its rule: 1rnoaur is
+ * `overflow-y: auto`, lltvgl is `overflow-x: auto`, 1udh08x is `overflow: hidden`.
+ *
+ * A scroller claims only its own axis, and is not an offset parent, so that
+ * measureLayout ignores its scroll offset as it does on a phone.
+ */
+.device-screen div[class*='1rnoaur'] {
+  position: static;
+  transform: none;
+  touch-action: pan-y !important;
+}
+
+.device-screen div[class*='lltvgl'] {
+  touch-action: pan-x !important;
+}
+
+/* A clipped view cannot be scrolled by focusing something inside it. */
+.device-screen div[class*='1udh08x'] {
+  overflow: clip;
+}

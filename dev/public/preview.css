@@ -1,0 +1,9 @@
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/400-italic.css';
+@import '@fontsource/roboto/600.css';
+@import '@fontsource/roboto/700.css';
+@import '@fontsource/roboto/700-italic.css';
+@import '@fontsource/roboto/800.css';
+@import './native_behavior.css';
+@import '../frame/frame.css';
+@import '../stand_ins/context_menu.css';

@@ -1,0 +1,27 @@
+import {test as baseTest, expect} from '@playwright/test';
+
+/** Every test fails on a console error, an uncaught exception or a request to another origin. */
+export const test = baseTest.extend({
+  async page({page, baseURL}, runTest) {
+    const problems = [];
+    page.on('pageerror', error => problems.push(`uncaught: ${error.stack}`));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        problems.push(`console.error: ${message.text()}`);
+      }
+    });
+    await page.context().route(
+      url => url.origin !== baseURL,
+      route => {
+        problems.push(`request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await runTest(page);
+
+    expect(problems).toEqual([]);
+  },
+});
+
+export {expect};

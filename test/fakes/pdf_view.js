@@ -1,0 +1,3 @@
+export default function FakePdfView() {
+  return null;
+}
