@@ -1,3 +1,56 @@
+import {
+  BEST_SPEED,
+  cancel,
+  listContents,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
+
+// The library runs one operation at a time, so every event belongs to this one.
+async function reportProgress(onProgress, runOperation) {
+  const subscription = subscribe(({progress}) => onProgress?.(progress));
+  try {
+    await runOperation();
+  } finally {
+    subscription.remove();
+  }
+}
+
+/**
+ * `onProgress` receives a fraction from 0 to 1, which can also decrease. Errors
+ * carry the library's `ERR_*` codes, and an aborted `signal` gives ERR_CANCELLED.
+ */
 export function createZipArchive() {
-  return {};
+  return {
+    /**
+     * A file in `sourcePaths` is stored under its base name, and a directory
+     * contributes its contents without its own name. `archivePath` must not exist.
+     */
+    createArchive: (sourcePaths, archivePath, {signal, onProgress} = {}) =>
+      reportProgress(onProgress, () =>
+        // Most of the bytes are media, which is already compressed.
+        zip(sourcePaths, archivePath, {compressionLevel: BEST_SPEED, signal}),
+      ),
+
+    /** Resolves with `{path, size, isDirectory, isEncrypted}` for each entry. */
+    listEntries: archivePath => listContents(archivePath),
+
+    async extractArchive(
+      archivePath,
+      outputDirectory,
+      {signal, onProgress} = {},
+    ) {
+      // The library's own `signal` option rejects while native code is still
+      // writing, which would race with the caller's removal of outputDirectory.
+      signal?.addEventListener('abort', cancel);
+      try {
+        await reportProgress(onProgress, () =>
+          unzip(archivePath, outputDirectory),
+        );
+      } finally {
+        signal?.removeEventListener('abort', cancel);
+      }
+    },
+  };
 }
