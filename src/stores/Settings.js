@@ -13,6 +13,11 @@ const Settings = types
 
     collapsedCategoryIds: types.frozen([]),
     lastReadBookId: types.maybeNull(types.string),
+    backupBannerDismissedAt: types.maybeNull(types.string),
+
+    /** `{bookId, pageId}` of the step at which revision mode resumes. */
+    revisionPosition: types.frozen(null),
+    revisesHighlightedPagesOnly: false,
   })
   .actions(self => {
     const {settingsStorage} = getEnv(self);
