@@ -13,3 +13,12 @@ export function updateNote(transaction, pageId, {html, plainText}) {
     [html, plainText, pageId],
   );
 }
+
+export async function listHighlightedPageIds(database, bookId) {
+  const rows = await database.execute(
+    `SELECT id FROM pages JOIN note_contents ON pageId = id
+     WHERE bookId = ? AND instr(html, '<mark') > 0`,
+    [bookId],
+  );
+  return rows.map(row => row.id);
+}

@@ -1,9 +1,10 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
+import HighlightMask from './models/HighlightMask';
 import OpenBook from './models/OpenBook';
 import {getStores} from './operations';
 
 const Reader = types
-  .model('Reader')
+  .model('Reader', {highlightMask: types.optional(HighlightMask, {})})
   .volatile(() => ({
     /** The OpenBook of the reader and its Page List, or null. */
     book: null,
@@ -28,6 +29,7 @@ const Reader = types
       const {book} = self;
       if (book !== null && book.id === bookId) {
         self.book = null;
+        self.highlightMask.setEnabled(false);
         getStores(self).library.patchBook(book.id, {
           lastPageIndex: book.currentIndex,
         });

@@ -13,6 +13,7 @@ import Reader from './Reader';
 import Recorder from './Recorder';
 import Reminders from './Reminders';
 import Restore from './Restore';
+import Revision from './Revision';
 import RevisionQueue from './RevisionQueue';
 import Search from './Search';
 import Settings from './Settings';
@@ -30,6 +31,7 @@ const RootStore = types
     recorder: types.optional(Recorder, {}),
     reminders: types.optional(Reminders, {}),
     restore: types.optional(Restore, {}),
+    revision: types.optional(Revision, {}),
     revisionQueue: types.optional(RevisionQueue, {}),
     search: types.optional(Search, {}),
     settings: types.optional(Settings, {}),

@@ -27,6 +27,7 @@ export const LIGHT_COLORS = {
   dangerSurface: '#FDECEC',
   success: '#1B7A48',
   highlight: '#FFE98A',
+  hiddenPassage: '#FFD4A3',
   snackbar: '#1D2530',
 };
 
@@ -45,6 +46,7 @@ export const DARK_COLORS = {
   dangerSurface: '#432C31',
   success: '#6EE7B7',
   highlight: '#F2D974',
+  hiddenPassage: '#7A5425',
   snackbar: '#3E4A5C',
 };
 

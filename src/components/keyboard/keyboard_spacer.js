@@ -2,13 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../../theme/metrics';
 
 /**
  * The last child of a screen: as tall as the bottom inset or the keyboard, so
  * the content above it rides on the keyboard. It ignores a sheet's keyboard.
  */
 export default function KeyboardSpacer() {
-  const bottomInset = useSafeAreaInsets().bottom;
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   const isFocused = useIsFocused();
   // keyboardOffset runs from 0 to minus the keyboard's height.
   const {height: keyboardOffset} = useReanimatedKeyboardAnimation();

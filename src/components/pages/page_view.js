@@ -28,6 +28,7 @@ const BODY_COMPONENTS = {
 function PageView({
   pageId,
   bookColor,
+  highlightMask,
   isCurrent,
   isReadOnly = false,
   isEditingNote = false,
@@ -83,6 +84,7 @@ function PageView({
           <Body
             page={page}
             bookColor={bookColor}
+            highlightMask={highlightMask}
             isCurrent={isCurrent}
             isReadOnly={isReadOnly}
             onEditNote={onEditNote}

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
+import {useStore} from '../app_context';
 import PageView from '../pages/page_view';
 import NoteEditorOverlay from '../pages/note/note_editor_overlay';
 import EmptyBook from './empty_book';
@@ -7,6 +8,7 @@ import Pager from './pager';
 
 /** The pages of an OpenBook, with its one preloaded editor above them. */
 function BookPages({book}) {
+  const {highlightMask} = useStore().reader;
   const [bodyTop, setBodyTop] = useState(0);
   const bookColor = book.row.color;
   const {isEditing} = book.editor;
@@ -16,6 +18,7 @@ function BookPages({book}) {
       <PageView
         pageId={pageId}
         bookColor={bookColor}
+        highlightMask={highlightMask}
         isCurrent={isCurrent}
         isEditingNote={isCurrent && isEditing}
         onEditNote={book.editNote}

@@ -8,8 +8,8 @@ export const PAGE_CORNERS = {
   borderBottomRightRadius: 16,
 };
 
-/** Space between the page and the edges of the screen. */
-export const PAGE_MARGIN = 10;
+/** The part of a screen that the pages fill. */
+export const PAGE_AREA_STYLE = {flex: 1, marginHorizontal: 10};
 
 /** Widths of the spine's shading and of the stacked page edges. Content sits between them. */
 export const PAGE_CONTENT_INSETS = {marginLeft: 10, marginRight: 6};

@@ -29,7 +29,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.15;
 /**
  * Shows `itemKeys[currentIndex]` and mounts its two neighbors. A swipe runs on
  * the UI thread and renders nothing until it calls `onIndexChange`.
- * `renderItem(key, isCurrent)` returns the content of one sheet of paper.
+ * `renderItem(key, isCurrent, index)` returns the content of one sheet of paper.
  */
 export default function Pager({
   itemKeys,
@@ -133,7 +133,7 @@ export default function Pager({
               isCurrent={index === currentIndex}
               position={position}
               width={width}>
-              {renderItem(itemKeys[index], index === currentIndex)}
+              {renderItem(itemKeys[index], index === currentIndex, index)}
             </PagerItem>
           ))}
         </View>

@@ -1,57 +1,48 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../theme/metrics';
-import {useIsCompactHeight} from '../common/use_is_compact_height';
+import {useStore} from '../app_context';
 import EditorToolbar from '../keyboard/editor_toolbar';
 import {useIsKeyboardVisible} from '../keyboard/use_is_keyboard_visible';
+import RevealControl from '../revision/reveal_control';
+import FooterLayout from './footer_layout';
 import PageNumberField from './page_number_field';
 import PageStepper from './page_stepper';
 import ReaderToolbar from './reader_toolbar';
 
 function ReaderFooter({book}) {
+  const {highlightMask} = useStore().reader;
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCompactHeight = useIsCompactHeight();
   const {currentIndex, pageCount, goToIndex} = book;
 
   if (book.editor.isEditing) {
     return <EditorToolbar editor={book.editor} />;
   }
+
+  const stepper = !book.isEmpty && (
+    <PageStepper
+      currentIndex={currentIndex}
+      itemCount={pageCount}
+      onIndexChange={goToIndex}>
+      <PageNumberField
+        currentIndex={currentIndex}
+        pageCount={pageCount}
+        onIndexChange={goToIndex}
+      />
+    </PageStepper>
+  );
+  const controls = highlightMask.isEnabled ? (
+    <RevealControl
+      highlightMask={highlightMask}
+      bookId={book.id}
+      page={book.currentPage}
+    />
+  ) : (
+    <ReaderToolbar book={book} />
+  );
   return (
-    <View
-      style={[
-        isCompactHeight && styles.singleRow,
-        book.isEmpty && styles.emptyBook,
-      ]}>
-      {!book.isEmpty && (
-        <PageStepper
-          currentIndex={currentIndex}
-          itemCount={pageCount}
-          onIndexChange={goToIndex}>
-          <PageNumberField
-            currentIndex={currentIndex}
-            pageCount={pageCount}
-            onIndexChange={goToIndex}
-          />
-        </PageStepper>
-      )}
-      {!isKeyboardVisible && (
-        <ReaderToolbar
-          book={book}
-          style={isCompactHeight && styles.inlineToolbar}
-        />
-      )}
-    </View>
+    <FooterLayout stepper={stepper}>
+      {!isKeyboardVisible && controls}
+    </FooterLayout>
   );
 }
 
 export default observer(ReaderFooter);
-
-const styles = StyleSheet.create({
-  singleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  inlineToolbar: {flex: 1},
-  emptyBook: {marginTop: SPACING.md},
-});

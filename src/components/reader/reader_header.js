@@ -5,10 +5,11 @@ import {useStore} from '../app_context';
 import Button from '../common/button';
 import ScreenHeader from '../header/screen_header';
 import {useIsKeyboardVisible} from '../keyboard/use_is_keyboard_visible';
+import HighlightToggle from '../revision/highlight_toggle';
 import ReaderMenu from './reader_menu';
 
 function ReaderHeader({book}) {
-  const {library} = useStore();
+  const {library, reader} = useStore();
   const isKeyboardVisible = useIsKeyboardVisible();
   const {isEditing, stopEditing} = book.editor;
   const subtitle = isEditing
@@ -30,13 +31,20 @@ function ReaderHeader({book}) {
     />
   );
 
+  const readingButtons = (
+    <>
+      {reader.highlightMask.isEnabled && (
+        <HighlightToggle highlightMask={reader.highlightMask} />
+      )}
+      <ReaderMenu book={book} />
+    </>
+  );
+
   return (
     <ScreenHeader
       title={book.row.name}
       subtitle={subtitle}
-      right={
-        isEditing || isKeyboardVisible ? doneButton : <ReaderMenu book={book} />
-      }
+      right={isEditing || isKeyboardVisible ? doneButton : readingButtons}
     />
   );
 }

@@ -38,6 +38,7 @@ function getZoomActions(page, {settings, notices}) {
 function ReaderMenu({book}) {
   const navigation = useNavigation();
   const store = useStore();
+  const {highlightMask} = store.reader;
   const pageActions = book.isEmpty
     ? []
     : getZoomActions(book.currentPage, store);
@@ -48,7 +49,19 @@ function ReaderMenu({book}) {
       isDisabled: book.isEmpty,
       onPress: () => navigation.push('Search', {bookId: book.id}),
     },
+    {
+      title: 'Hide highlights',
+      symbol: 'eye.slash',
+      isDisabled: book.isEmpty,
+      isChecked: highlightMask.isEnabled,
+      onPress: () => highlightMask.setEnabled(!highlightMask.isEnabled),
+    },
     ...pageActions,
+    {
+      title: 'Remind me…',
+      symbol: 'bell',
+      onPress: () => navigation.navigate('ReminderEditor', {bookId: book.id}),
+    },
     {
       title: 'Edit book',
       symbol: 'pencil',

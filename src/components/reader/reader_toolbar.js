@@ -34,7 +34,7 @@ function ToolbarButton({
   );
 }
 
-function ReaderToolbar({book, style}) {
+function ReaderToolbar({book}) {
   const navigation = useNavigation();
   const {revisionQueue} = useStore();
   const {requestNewPage, requestPageDeletion} = usePageCommands(book);
@@ -48,7 +48,7 @@ function ReaderToolbar({book, style}) {
     : {icon: StarIcon, title: 'Revise', label: 'Revise, add to Revision Queue'};
 
   return (
-    <View role="toolbar" aria-label="Book" style={[styles.toolbar, style]}>
+    <View role="toolbar" aria-label="Book" style={styles.toolbar}>
       <ToolbarButton
         icon={TrashIcon}
         title="Delete"

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import Screen from '../../components/common/screen';
 import KeyboardSpacer from '../../components/keyboard/keyboard_spacer';
 import BookPages from '../../components/reader/book_pages';
-import {PAGE_MARGIN} from '../../components/reader/page_surface';
+import {PAGE_AREA_STYLE} from '../../components/reader/page_surface';
 import ReaderFooter from '../../components/reader/reader_footer';
 import ReaderHeader from '../../components/reader/reader_header';
 import {getReaderBackgroundColor} from '../../theme/colors';
@@ -51,7 +51,7 @@ function ReaderScreen({navigation, route: {params}}) {
       key={book.id}
       backgroundColor={getReaderBackgroundColor(theme, book.row.color)}>
       <ReaderHeader book={book} />
-      <View style={styles.pages}>
+      <View style={PAGE_AREA_STYLE}>
         {book.isLoaded && <BookPages book={book} />}
       </View>
       {book.isLoaded && <ReaderFooter book={book} />}
@@ -61,7 +61,3 @@ function ReaderScreen({navigation, route: {params}}) {
 }
 
 export default observer(ReaderScreen);
-
-const styles = StyleSheet.create({
-  pages: {flex: 1, marginHorizontal: PAGE_MARGIN},
-});

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {NOTE_TYPOGRAPHY} from '../../../theme/typography';
@@ -9,6 +9,7 @@ import {useStableCallback} from '../../common/use_stable_callback';
 import NoteHtmlProvider, {getParagraphFont} from './note_html_provider';
 import NoteParagraph from './note_paragraph';
 import {useNoteParagraphs} from './use_note_paragraphs';
+import {useScrollAnchor} from './use_scroll_anchor';
 import {useSingleTap} from './use_single_tap';
 import {useTextScale} from './use_text_scale';
 
@@ -23,30 +24,22 @@ function measureOrigin(view) {
 }
 
 /** The reading view of a note. A single tap opens the editor at the tapped position. */
-function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
+function NoteBody({page, bookColor, highlightMask, isReadOnly, onEditNote}) {
   const {note} = page;
   const {displayedHtml, scrollAnchor} = note;
+  // A tap that misses a hidden passage must not open the editor, which shows them all.
+  const isEditable = !isReadOnly && !highlightMask.isEnabled;
   const textScale = useTextScale(page.zoom);
   const singleTap = useSingleTap();
   const bodyRef = useRef(null);
   const listRef = useRef(null);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [textHeight, setTextHeight] = useState(0);
-  const [isListLoaded, setIsListLoaded] = useState(false);
+  const {matchIndex, handleListLoad} = useScrollAnchor(note, listRef);
   const {paragraphs, loadMoreParagraphs} = useNoteParagraphs(
     displayedHtml === EMPTY_NOTE_HTML ? '' : displayedHtml,
     scrollAnchor?.paragraphIndex,
   );
-
-  useEffect(() => {
-    if (scrollAnchor && isListLoaded) {
-      listRef.current.scrollToIndex({
-        index: scrollAnchor.paragraphIndex,
-        viewOffset: -scrollAnchor.paragraphTop,
-      });
-      note.setScrollAnchor(null);
-    }
-  }, [isListLoaded, note, scrollAnchor]);
 
   const handleParagraphPress = useStableCallback(
     (paragraphIndex, paragraphView, {pageX, pageY}) => {
@@ -72,7 +65,8 @@ function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
         textScale={textScale}
         bookColor={bookColor}
         onPressIn={singleTap.handlePressIn}
-        onPress={isReadOnly ? undefined : handleParagraphPress}
+        isMatch={index === matchIndex}
+        onPress={isEditable ? handleParagraphPress : undefined}
       />
     );
   }
@@ -82,8 +76,8 @@ function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
     <Pressable
       role="button"
       aria-label="Edit note"
-      aria-hidden={isReadOnly && paragraphs.length > 0}
-      disabled={isReadOnly}
+      aria-hidden={!isEditable && paragraphs.length > 0}
+      disabled={!isEditable}
       onPressIn={singleTap.handlePressIn}
       onPress={() => singleTap.handlePress(() => onEditNote(page))}
       style={[
@@ -95,7 +89,7 @@ function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
           color="textSecondary"
           allowFontScaling={false}
           style={getParagraphFont('p', textScale)}>
-          {isReadOnly ? 'This page is blank.' : 'Tap to start writing'}
+          {isEditable ? 'Tap to start writing' : 'This page is blank.'}
         </AppText>
       )}
     </Pressable>
@@ -109,14 +103,17 @@ function NoteBody({page, bookColor, isReadOnly, onEditNote}) {
       collapsable={false}
       onLayout={({nativeEvent}) => setBodyHeight(nativeEvent.layout.height)}
       style={styles.body}>
-      <NoteHtmlProvider textScale={textScale}>
+      <NoteHtmlProvider
+        pageId={page.id}
+        highlightMask={highlightMask}
+        textScale={textScale}>
         <FlashList
           ref={listRef}
           data={paragraphs}
           renderItem={renderParagraph}
           ListFooterComponent={footer}
           keyboardShouldPersistTaps="always"
-          onLoad={() => setIsListLoaded(true)}
+          onLoad={handleListLoad}
           onContentSizeChange={() =>
             setTextHeight(
               Math.ceil(listRef.current.getChildContainerDimensions().height),

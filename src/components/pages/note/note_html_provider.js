@@ -8,6 +8,9 @@ import {NOTE_TYPOGRAPHY} from '../../../theme/typography';
 import {useTheme} from '../../../theme/use_theme';
 import {PARAGRAPH_TAGS} from '../../../utils/note_format';
 import {useOpenLink} from '../../common/use_open_link';
+import {MarkRenderer, PassageMaskContext} from './hidden_passage';
+
+const RENDERERS = {mark: MarkRenderer};
 
 const MONOSPACE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 const SYSTEM_FONTS = [MONOSPACE_FONT];
@@ -47,6 +50,7 @@ function getEngineStyles(colors, textScale) {
       },
     },
     classesStyles: {
+      hidden: {backgroundColor: colors.hiddenPassage},
       quoted: {color: colors.textSecondary},
       rtl: {textAlign: 'right', writingDirection: 'rtl'},
     },
@@ -54,7 +58,12 @@ function getEngineStyles(colors, textScale) {
 }
 
 /** Configures the HTML renderer once for all the paragraphs of a note. */
-export default function NoteHtmlProvider({textScale, children}) {
+export default function NoteHtmlProvider({
+  pageId,
+  highlightMask,
+  textScale,
+  children,
+}) {
   const {colors} = useTheme();
   const openLink = useOpenLink();
   const engineStyles = useMemo(
@@ -65,6 +74,15 @@ export default function NoteHtmlProvider({textScale, children}) {
     () => ({a: {onPress: (event, href) => openLink(href)}}),
     [openLink],
   );
+  const passageMask = useMemo(
+    () => ({
+      isPassageHidden: passageKey =>
+        highlightMask.isPassageHidden(pageId, passageKey),
+      revealPassage: passageKey =>
+        highlightMask.revealPassage(pageId, passageKey),
+    }),
+    [highlightMask, pageId],
+  );
   return (
     <TRenderEngineProvider
       {...engineStyles}
@@ -73,8 +91,9 @@ export default function NoteHtmlProvider({textScale, children}) {
       enableCSSInlineProcessing={false}>
       <RenderHTMLConfigProvider
         defaultTextProps={TEXT_PROPS}
+        renderers={RENDERERS}
         renderersProps={renderersProps}>
-        {children}
+        <PassageMaskContext value={passageMask}>{children}</PassageMaskContext>
       </RenderHTMLConfigProvider>
     </TRenderEngineProvider>
   );

@@ -1,24 +1,55 @@
 import {RenderHTMLSource} from '@native-html/render';
-import {memo, useMemo, useRef} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {observer} from 'mobx-react';
+import {memo, useContext, useMemo, useRef} from 'react';
+import {Pressable, View} from 'react-native';
 import {MAX_CONTENT_WIDTH} from '../../../theme/metrics';
 import {NOTE_TYPOGRAPHY} from '../../../theme/typography';
+import {createStylesHook} from '../../../theme/use_theme';
 import {sanitizeInlineHtml} from '../../../utils/inline_html';
 import {getPlainText} from '../../../utils/note_text';
 import {isRightToLeftText} from '../../../utils/text_direction';
+import {
+  getMaskedParagraphLabel,
+  maskParagraph,
+  PassageMaskContext,
+} from './hidden_passage';
 import {getParagraphFont} from './note_html_provider';
 import ParagraphIndent from './paragraph_indent';
 
-function buildSource({tag, inlineHtml, indents}) {
-  const safeHtml = sanitizeInlineHtml(inlineHtml);
-  const isRightToLeft = isRightToLeftText(getPlainText(safeHtml));
+const REVEAL_ACTIONS = [
+  {name: 'activate', label: 'Show the next hidden passage'},
+];
+
+const ParagraphText = observer(function ParagraphText({
+  paragraph: {tag, inlineHtml, indents},
+  index,
+  isRightToLeft,
+}) {
+  const styles = useStyles();
+  const {isPassageHidden, revealPassage} = useContext(PassageMaskContext);
+  const {maskedHtml, hiddenKeys} = maskParagraph(
+    sanitizeInlineHtml(inlineHtml),
+    index,
+    isPassageHidden,
+  );
   const isQuoted = indents.some(indent => indent.type === 'quote');
   const classNames = `${isQuoted ? 'quoted' : ''} ${isRightToLeft ? 'rtl' : ''}`;
-  return {
-    isRightToLeft,
-    source: {html: `<${tag} class="${classNames}">${safeHtml}</${tag}>`},
+  const html = `<${tag} class="${classNames}">${maskedHtml}</${tag}>`;
+  const source = useMemo(() => ({html}), [html]);
+
+  const maskProps = hiddenKeys.length > 0 && {
+    accessible: true,
+    'aria-label': getMaskedParagraphLabel(maskedHtml),
+    accessibilityActions: REVEAL_ACTIONS,
+    onAccessibilityAction: () => revealPassage(hiddenKeys[0]),
   };
-}
+
+  return (
+    <View {...maskProps} style={styles.text}>
+      <RenderHTMLSource source={source} contentWidth={MAX_CONTENT_WIDTH} />
+    </View>
+  );
+});
 
 /** `onPress(paragraphIndex, paragraphView, nativeEvent)` is omitted in a read-only note. */
 function NoteParagraph({
@@ -26,14 +57,13 @@ function NoteParagraph({
   index,
   textScale,
   bookColor,
+  isMatch,
   onPressIn,
   onPress,
 }) {
+  const styles = useStyles();
   const rowRef = useRef(null);
-  const {source, isRightToLeft} = useMemo(
-    () => buildSource(paragraph),
-    [paragraph],
-  );
+  const isRightToLeft = isRightToLeftText(getPlainText(paragraph.inlineHtml));
   const blockSpacing = paragraph.startsBlock
     ? NOTE_TYPOGRAPHY.blockSpacing * textScale
     : 0;
@@ -51,6 +81,7 @@ function NoteParagraph({
         ref={rowRef}
         collapsable={false}
         style={[isRightToLeft ? styles.reversedRow : styles.row, {minHeight}]}>
+        {isMatch && <View style={styles.matchTint} />}
         {paragraph.indents.map((indent, level) => (
           <ParagraphIndent
             key={level}
@@ -60,9 +91,11 @@ function NoteParagraph({
             isRightToLeft={isRightToLeft}
           />
         ))}
-        <View style={styles.text}>
-          <RenderHTMLSource source={source} contentWidth={MAX_CONTENT_WIDTH} />
-        </View>
+        <ParagraphText
+          paragraph={paragraph}
+          index={index}
+          isRightToLeft={isRightToLeft}
+        />
       </View>
     </Pressable>
   );
@@ -70,9 +103,18 @@ function NoteParagraph({
 
 export default memo(NoteParagraph);
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({colors}) => ({
   paragraph: {paddingHorizontal: NOTE_TYPOGRAPHY.padding.horizontal},
   row: {flexDirection: 'row'},
   reversedRow: {flexDirection: 'row-reverse'},
   text: {flex: 1},
-});
+  matchTint: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -6,
+    right: -6,
+    borderRadius: 6,
+    backgroundColor: colors.accentSurface,
+  },
+}));
