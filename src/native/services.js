@@ -18,14 +18,15 @@ import {createWakeLock} from './wake_lock';
 import {createZipArchive} from './zip_archive';
 
 export function createNativeServices() {
+  const fileSystem = createFileSystem();
   return {
     audioPlayer: createAudioPlayer(),
     audioRecorder: createAudioRecorder(),
     database: createDatabase(),
-    documentPicker: createDocumentPicker(),
-    fileSystem: createFileSystem(),
+    documentPicker: createDocumentPicker(fileSystem),
+    fileSystem,
     haptics: createHaptics(),
-    hasher: createHasher(),
+    hasher: createHasher(fileSystem),
     imagePicker: createImagePicker(),
     notificationScheduler: createNotificationScheduler(),
     permissions: createPermissions(),

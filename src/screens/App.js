@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {AppState, StatusBar} from 'react-native';
+import {AppState, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
@@ -10,7 +10,7 @@ import {
   useStore,
 } from '../components/app_context';
 import {getRootStore} from '../stores/RootStore';
-import {ThemeProvider, useTheme} from '../theme/use_theme';
+import {createStylesHook, ThemeProvider, useTheme} from '../theme/use_theme';
 import RootStack from './stacks/RootStack';
 import FatalErrorScreen from './startup/FatalError';
 import LaunchScreen from './startup/Launch';
@@ -48,9 +48,16 @@ const AppContent = observer(function AppContent() {
   );
 });
 
-function ThemedStatusBar() {
+/** Opaque, because the native launch image stays behind the root view. */
+function ThemedRoot({children}) {
+  const styles = useStyles();
   const {isDark} = useTheme();
-  return <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+  return (
+    <View style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </View>
+  );
 }
 
 /** The entry point supplies `services` and the safe-area context. */
@@ -61,8 +68,9 @@ export default function App({services}) {
         <ThemeProvider>
           <ServicesContext value={services}>
             <StoreContext value={getRootStore(services)}>
-              <ThemedStatusBar />
-              <AppContent />
+              <ThemedRoot>
+                <AppContent />
+              </ThemedRoot>
             </StoreContext>
           </ServicesContext>
         </ThemeProvider>
@@ -70,3 +78,7 @@ export default function App({services}) {
     </GestureHandlerRootView>
   );
 }
+
+const useStyles = createStylesHook(({colors}) => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));

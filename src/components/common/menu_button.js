@@ -14,7 +14,11 @@ export default function MenuButton({label, actions, color = 'text'}) {
   const {ContextMenu} = useServices();
   const {colors} = useTheme();
   return (
-    <ContextMenu label={label} actions={actions}>
+    <ContextMenu
+      label={label}
+      actions={actions}
+      textColor={colors.text}
+      destructiveColor={colors.danger}>
       <View style={ICON_TARGET_STYLE}>
         <EllipsisHorizontalIcon
           size={ICON_SIZE}
