@@ -30,3 +30,11 @@ window.addEventListener('contextmenu', event => {
     event.preventDefault();
   }
 });
+
+// On a phone, a press on a control leaves the focus in a text input of the same list.
+window.addEventListener('mousedown', event => {
+  const control = event.target.closest('button, [role=checkbox]');
+  if (control?.closest('[role=group]')?.querySelector('textarea:focus')) {
+    event.preventDefault();
+  }
+});

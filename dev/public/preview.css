@@ -7,3 +7,6 @@
 @import './native_behavior.css';
 @import '../frame/frame.css';
 @import '../stand_ins/context_menu.css';
+@import './native_switch.css';
+@import '../stand_ins/date_time_picker.css';
+@import '../stand_ins/notification_banner.css';

@@ -6,13 +6,21 @@ import {PAGE_TYPE_OPTIONS} from './page_types';
 /** Commands on the pages of an OpenBook that ask the user something first. */
 export function usePageCommands(book) {
   const showSheet = useShowSheet();
+
+  /** Resolves with the chosen type, or undefined. */
+  function choosePageType() {
+    return showSheet(ChoiceSheet, {
+      title: 'Add page',
+      options: PAGE_TYPE_OPTIONS,
+    });
+  }
+
   return {
+    choosePageType,
+
     /** Resolves with whether a page was added. */
     async requestNewPage() {
-      const type = await showSheet(ChoiceSheet, {
-        title: 'Add page',
-        options: PAGE_TYPE_OPTIONS,
-      });
+      const type = await choosePageType();
       return type !== undefined && book.addPage(type);
     },
 

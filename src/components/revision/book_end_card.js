@@ -18,7 +18,7 @@ function BookEndCard({stepIndex}) {
       <EmptyState
         icon={TrophyIcon}
         title="Revision finished"
-        message={`That’s the end of your queue: ${totals}.`}
+        message={`You’ve been through ${totals}.`}
       />
     );
   }

@@ -30,6 +30,14 @@ export const GENERAL_MESSAGES = {
     title: 'That’s too much for one page',
     message: 'A note holds up to 1 MB. Paste less, or use a new page.',
   }),
+  CHECKLIST_ITEM_TOO_LONG: ({maxLength}) => ({
+    title: 'That’s too long for one item',
+    message: `An item holds up to ${maxLength.toLocaleString()} characters. Split it, or use a text note.`,
+  }),
+  CHECKLIST_PASTE_TOO_LARGE: ({maxLineCount}) => ({
+    title: 'That’s too many items at once',
+    message: `Paste up to ${maxLineCount.toLocaleString()} lines at a time.`,
+  }),
   LINK_INVALID: () => ({
     title: 'Not a web address',
     message: 'Enter a web address, such as example.org/page.',

@@ -22,12 +22,12 @@ export function useSingleTap() {
         isSecondTap = timer !== null;
         cancelAction();
       },
-      handlePress(action) {
+      handlePress(action, delayMs = DOUBLE_TAP_DELAY_MS) {
         if (!isSecondTap) {
           timer = setTimeout(() => {
             timer = null;
             action();
-          }, DOUBLE_TAP_DELAY_MS);
+          }, delayMs);
         }
       },
     };
