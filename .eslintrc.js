@@ -22,6 +22,7 @@ const NATIVE_LIBRARIES = [
   'react-native-blob-util',
   'react-native-haptic-feedback',
   'react-native-image-picker',
+  'react-native-incall-manager',
   'react-native-nitro-*',
   'react-native-notify-kit',
   'react-native-pdf',

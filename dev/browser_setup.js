@@ -38,3 +38,15 @@ window.addEventListener('mousedown', event => {
     event.preventDefault();
   }
 });
+
+// The slider's web build caches its position at layout, when the pager may have
+// moved its page aside, and measures again only after a resize event.
+document.addEventListener(
+  'pointerdown',
+  event => {
+    if (event.target.closest('[role=slider]')) {
+      window.dispatchEvent(new Event('resize'));
+    }
+  },
+  {capture: true},
+);

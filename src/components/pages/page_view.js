@@ -92,7 +92,11 @@ function PageView({
         </ZoomArea>
       </View>
       {!isEditingNote && !isKeyboardVisible && (
-        <AttachmentTray page={page} isReadOnly={isReadOnly} />
+        <AttachmentTray
+          page={page}
+          isCurrent={isCurrent}
+          isReadOnly={isReadOnly}
+        />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 /** For a route that draws a Sheet, which runs its own animation over the screen below. */
 export const SHEET_ROUTE_OPTIONS = {
-  presentation: 'transparentModal',
+  // 'transparentModal' would cover the recording bar on iOS.
+  presentation: 'containedTransparentModal',
   animation: 'none',
   gestureEnabled: false,
   contentStyle: {backgroundColor: 'transparent'},
