@@ -1,14 +1,14 @@
 const DECODING_SAMPLE_RATE = 8000;
 
+/** Resolves with milliseconds, and rejects when the browser cannot decode `blob`. */
+export async function decodeDuration(blob) {
+  const context = new OfflineAudioContext(1, 1, DECODING_SAMPLE_RATE);
+  const {duration} = await context.decodeAudioData(await blob.arrayBuffer());
+  return Math.round(duration * 1000);
+}
+
 export function createBrowserAudioPlayer(fileSystem) {
   const audio = new Audio();
-
-  async function readDuration(path) {
-    const blob = await fileSystem.readBlob(path);
-    const context = new OfflineAudioContext(1, 1, DECODING_SAMPLE_RATE);
-    const {duration} = await context.decodeAudioData(await blob.arrayBuffer());
-    return Math.round(duration * 1000);
-  }
 
   return {
     async startPlayback(path, {positionMs, speed, onProgress, onEnd}) {
@@ -20,7 +20,7 @@ export function createBrowserAudioPlayer(fileSystem) {
       // MediaRecorder writes a stream, whose header may have no duration.
       const durationMs = Number.isFinite(audio.duration)
         ? audio.duration * 1000
-        : await readDuration(path);
+        : await decodeDuration(await fileSystem.readBlob(path));
       audio.ontimeupdate = () =>
         onProgress({positionMs: audio.currentTime * 1000, durationMs});
     },
@@ -44,8 +44,6 @@ export function createBrowserAudioPlayer(fileSystem) {
     async setSpeed(speed) {
       audio.playbackRate = speed;
     },
-
-    readDuration,
 
     /** For tests. The native adapter does not have it. */
     getPlayback: () => ({

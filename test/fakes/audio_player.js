@@ -9,6 +9,17 @@ export function createAudioContent(durationMs) {
   return `audio of ${durationMs} ms`;
 }
 
+/** Resolves with the duration of a fake audio file, or null when it does not play. */
+export async function readFakeDuration(blob) {
+  const content = await blob.text();
+  if (content === '' || content === UNPLAYABLE_CONTENT) {
+    return null;
+  }
+  return Number(
+    content.match(AUDIO_CONTENT_PATTERN)?.[1] ?? DEFAULT_DURATION_MS,
+  );
+}
+
 /** Time passes only through `advancePlayback`. */
 export function createFakeAudioPlayer(fileSystem) {
   let playback = null;
@@ -20,24 +31,14 @@ export function createFakeAudioPlayer(fileSystem) {
     Object.assign(playback, changes);
   }
 
-  async function readDuration(path) {
-    const content = await (await fileSystem.readBlob(path)).text();
-    if (content === '' || content === UNPLAYABLE_CONTENT) {
-      throw new Error('MediaPlayer error: what=1, extra=-2147483648');
-    }
-    return Number(
-      content.match(AUDIO_CONTENT_PATTERN)?.[1] ?? DEFAULT_DURATION_MS,
-    );
-  }
-
-  function endPlayback() {
-    updatePlayback({isPlaying: false});
-    return playback.onEnd();
-  }
-
   return {
     async startPlayback(path, options) {
-      const durationMs = await readDuration(path);
+      const durationMs = await readFakeDuration(
+        await fileSystem.readBlob(path),
+      );
+      if (durationMs === null) {
+        throw new Error('MediaPlayer error: what=1, extra=-2147483648');
+      }
       playback = {...options, path, durationMs, isPlaying: true};
     },
     pausePlayback: async () => updatePlayback({isPlaying: false}),
@@ -47,7 +48,6 @@ export function createFakeAudioPlayer(fileSystem) {
     },
     setPosition: async positionMs => updatePlayback({positionMs}),
     setSpeed: async speed => updatePlayback({speed, isPlaying: true}),
-    readDuration,
 
     // The rest is for tests. The native adapter does not have it.
 
@@ -61,6 +61,9 @@ export function createFakeAudioPlayer(fileSystem) {
     },
 
     /** Emits the event that follows both the end of the file and an iOS interruption. */
-    endPlayback,
+    endPlayback() {
+      updatePlayback({isPlaying: false});
+      return playback.onEnd();
+    },
   };
 }

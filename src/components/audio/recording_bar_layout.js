@@ -1,3 +1,64 @@
-export default function RecordingBarLayout({children}) {
-  return children;
+import {observer} from 'mobx-react';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {MAX_CONTENT_WIDTH} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/use_theme';
+import {useStore} from '../app_context';
+import AutomaticStopBanner from './automatic_stop_banner';
+import RecordingBar from './recording_bar';
+
+/**
+ * Shows a running or automatically stopped recording above `children`, unless its
+ * own page is on screen. The bar takes the top inset from them while it shows.
+ */
+function RecordingBarLayout({children}) {
+  const {clip, automaticStop, visiblePageId} = useStore().recorder;
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const recording = clip ?? automaticStop;
+  const isBarVisible = recording !== null && recording.pageId !== visiblePageId;
+  const contentInsets = useMemo(
+    () => (isBarVisible ? {...insets, top: 0} : insets),
+    [insets, isBarVisible],
+  );
+
+  return (
+    <View style={styles.fill}>
+      {isBarVisible && (
+        <View
+          style={[
+            clip ? styles.running : styles.stopped,
+            {
+              paddingTop: insets.top,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          ]}>
+          <View style={styles.column}>
+            {clip ? (
+              <RecordingBar clip={clip} />
+            ) : (
+              <AutomaticStopBanner automaticStop={automaticStop} />
+            )}
+          </View>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={contentInsets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
+  );
 }
+
+export default observer(RecordingBarLayout);
+
+const useStyles = createStylesHook(({colors}) => ({
+  fill: {flex: 1},
+  running: {backgroundColor: colors.dangerSurface},
+  stopped: {backgroundColor: colors.accentSurface},
+  column: {alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH},
+}));

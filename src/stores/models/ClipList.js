@@ -1,8 +1,45 @@
-import {types} from 'mobx-state-tree';
+import {flow, getEnv, getParent, types} from 'mobx-state-tree';
+import {deleteClip, listFinishedClips} from '../../database/clip_repository';
+import {getStores, runOperation} from '../operations';
 
+/** The finished recordings of an open voice page. */
 const ClipList = types
-  .model('ClipList')
-  .volatile(() => ({}))
-  .actions(() => ({async loadContent() {}}));
+  .model('ClipList', {
+    /** Rows of `{id, filePath, durationMs, isMissing}`. */
+    clips: types.frozen([]),
+  })
+  .actions(self => {
+    const {database, fileSystem, mediaStorage} = getEnv(self);
+    let loadCount = 0;
+
+    async function addFileStatus(clip) {
+      const path = mediaStorage.resolveFilePath(clip.filePath);
+      return {...clip, isMissing: !(await fileSystem.exists(path))};
+    }
+
+    return {
+      loadContent: flow(function* () {
+        const loadNumber = ++loadCount;
+        const rows = yield listFinishedClips(database, getParent(self).id);
+        const clips = yield Promise.all(rows.map(addFileStatus));
+        // File checks can finish out of order, and an older load has older rows.
+        if (loadNumber === loadCount) {
+          self.clips = clips;
+        }
+      }),
+
+      deleteClip(clipId) {
+        const page = getParent(self);
+        return runOperation(self, async () => {
+          await database.runTransaction(async transaction => {
+            await deleteClip(transaction, page.id, clipId);
+            await page.markUpdated(transaction);
+          });
+          await self.loadContent();
+          await getStores(self).cleanUpAfterDeletion();
+        });
+      },
+    };
+  });
 
 export default ClipList;

@@ -34,6 +34,6 @@ export const VOICE_MESSAGES = {
   RECORDING_SAVE_DEFERRED: () => ({
     title: 'Your recording isn’t on its page yet',
     message:
-      'The audio is still on your phone. Free up some space and come back to the app to add it.',
+      'The audio is safe, and is added when you next open the app. Check that your phone has free space.',
   }),
 };
