@@ -4,7 +4,6 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {name as appName} from './app.json';
-import './src/native/polyfills';
 import {createNativeServices} from './src/native/services';
 import App from './src/screens/App';
 import {getRootStore} from './src/stores/RootStore';

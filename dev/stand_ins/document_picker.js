@@ -1,5 +1,5 @@
 import {createFakeDocumentPicker} from '../../test/fakes/document_picker';
-import {chooseFile, downloadFile} from './file_transfer';
+import {chooseFiles, downloadFile} from './file_transfer';
 
 const ACCEPTED_TYPES = {
   audio: 'audio/*',
@@ -12,7 +12,7 @@ export function createBrowserDocumentPicker(fileSystem) {
   const picker = createFakeDocumentPicker(fileSystem);
   return {
     async pickFile(kind) {
-      const file = await chooseFile(ACCEPTED_TYPES[kind]);
+      const [file = null] = await chooseFiles({accept: ACCEPTED_TYPES[kind]});
       picker.setNextPick(
         file && {name: file.name, mimeType: file.type || null, content: file},
       );

@@ -1,13 +1,13 @@
 const OBJECT_URL_LIFETIME_MS = 60000;
 
-/** Opens the file chooser. Resolves with the File, or with null on cancellation. */
-export function chooseFile(accept) {
+/** Opens the file chooser. Resolves with the chosen Files, or with none on cancellation. */
+export function chooseFiles(inputProperties) {
   return new Promise(resolve => {
     const input = document.createElement('input');
-    Object.assign(input, {type: 'file', accept, hidden: true});
+    Object.assign(input, {...inputProperties, type: 'file', hidden: true});
     function finishChoice() {
       input.remove();
-      resolve(input.files[0] ?? null);
+      resolve([...input.files]);
     }
     input.addEventListener('change', finishChoice);
     input.addEventListener('cancel', finishChoice);

@@ -1,9 +1,14 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
 import {toByteArray} from 'react-native-quick-base64';
+import {ab2str} from 'react-native-quick-crypto';
 import {toFileUri} from '../utils/file_uris';
 
 export const DATA_DIRECTORY_NAME = 'NotebookPages';
+
+async function readBytes(path, position, byteCount) {
+  return toByteArray(await fs.read(path, byteCount, position, 'base64'));
+}
 
 /** Every path is absolute, with no `file://` prefix and no percent-encoding. */
 export function createFileSystem() {
@@ -32,14 +37,17 @@ export function createFileSystem() {
 
     getFreeSpace: async () => (await fs.getFSInfo()).freeSpace,
 
-    // The fs library encodes and decodes base64 in JavaScript, so these two
+    // The fs library encodes and decodes base64 in JavaScript, so these three
     // use libraries that do it natively.
 
     /** Appends UTF-8, and creates the file when it is missing. */
     appendText: (path, text) => BlobUtil.fs.appendFile(path, text, 'utf8'),
 
-    readBytes: async (path, position, byteCount) =>
-      toByteArray(await fs.read(path, byteCount, position, 'base64')),
+    readBytes,
+
+    /** Decodes UTF-8 natively. The range must not split a character. */
+    readText: async (path, position, byteCount) =>
+      ab2str((await readBytes(path, position, byteCount)).buffer, 'utf8'),
 
     /** Resolves with a URI that an image or PDF view can load. */
     getFileUri: async path => toFileUri(path),

@@ -54,6 +54,11 @@ export function createStrictFileSystem(entries) {
     return entry;
   }
 
+  async function readBytes(path, position, byteCount) {
+    const slice = (await readBlob(path)).slice(position, position + byteCount);
+    return new Uint8Array(await slice.arrayBuffer());
+  }
+
   async function writeBlob(path, blob, addedBytes = blob.size) {
     if ((await getEntry(getParentPath(path))) !== DIRECTORY) {
       throw createFileError('ENOENT', getParentPath(path));
@@ -110,13 +115,13 @@ export function createStrictFileSystem(entries) {
       await writeBlob(path, new Blob(parts), addition.size);
     },
 
-    async readBytes(path, position, byteCount) {
-      const slice = (await readBlob(path)).slice(
-        position,
-        position + byteCount,
-      );
-      return new Uint8Array(await slice.arrayBuffer());
-    },
+    readBytes,
+
+    // Like the phone's decoder, this keeps a byte order mark.
+    readText: async (path, position, byteCount) =>
+      new TextDecoder('utf-8', {ignoreBOM: true}).decode(
+        await readBytes(path, position, byteCount),
+      ),
 
     getFileUri: async path => toFileUri(path),
 

@@ -1,3 +1,4 @@
+import {BACKUP_SCHEMA} from './001_backup';
 import {LIBRARY_SCHEMA} from './001_library';
 import {MEDIA_SCHEMA} from './001_media';
 import {SEARCH_SCHEMA} from './001_search';
@@ -7,5 +8,5 @@ import {SEARCH_SCHEMA} from './001_search';
  * A released migration never changes: append a new one.
  */
 export const MIGRATIONS = [
-  [...LIBRARY_SCHEMA, ...MEDIA_SCHEMA, ...SEARCH_SCHEMA],
+  [...LIBRARY_SCHEMA, ...MEDIA_SCHEMA, ...SEARCH_SCHEMA, ...BACKUP_SCHEMA],
 ];
