@@ -1,1 +1,5 @@
-export const SEARCH_ROUTES = [];
+import SearchScreen from './Search';
+
+export const SEARCH_ROUTES = [
+  {name: 'Search', getComponent: () => SearchScreen},
+];

@@ -1,0 +1,52 @@
+import {normalizeSearchText} from './search_normalization';
+
+/** Bounds the SQL statement for a pasted passage. The longest terms are kept. */
+export const MAX_TERM_COUNT = 32;
+
+/**
+ * Returns `{terms, targets}`, both normalized, or null if `text` has no term.
+ * A match contains every term, in any order; no character is an operator.
+ * A result shows the first target that occurs: the whole phrase, or else the
+ * longest term.
+ */
+export function parseSearchQuery(text) {
+  const words = normalizeSearchText(text).match(/\S+/g);
+  if (words === null) {
+    return null;
+  }
+  const terms = [...new Set(words)]
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_TERM_COUNT);
+  return {
+    terms,
+    targets: words.length > 1 ? [words.join(' '), ...terms] : terms,
+  };
+}
+
+export function containsEveryTerm(text, {terms}) {
+  const normalizedText = normalizeSearchText(text);
+  return terms.every(term => normalizedText.includes(term));
+}
+
+/** Returns the `{start, end}` of the preferred target in `normalizedText`, or null. */
+export function findTargetRange(normalizedText, {targets}) {
+  for (const target of targets) {
+    const start = normalizedText.indexOf(target);
+    if (start !== -1) {
+      return {start, end: start + target.length};
+    }
+  }
+  return null;
+}
+
+/** Returns the index of the element of `texts` with the preferred target, or -1. */
+export function findTargetTextIndex(texts, query) {
+  // One call for all texts: on Android, each non-ASCII normalization calls into Java.
+  const normalizedLines = normalizeSearchText(
+    texts.map(text => text.replaceAll('\n', ' ')).join('\n'),
+  );
+  const range = findTargetRange(normalizedLines, query);
+  return range === null
+    ? -1
+    : normalizedLines.slice(0, range.start).split('\n').length - 1;
+}
