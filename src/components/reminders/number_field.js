@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/use_theme';
+import AppText from '../common/app_text';
+import AppTextInput from '../common/app_text_input';
+
+/** A number input inside a phrase, such as "Every [4] days". */
+export default function NumberField({
+  prefix,
+  suffix,
+  isInvalid,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.phrase}>
+      <AppText>{prefix}</AppText>
+      <AppTextInput
+        {...inputProps}
+        placeholder=""
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        style={[styles.input, isInvalid && styles.invalid]}
+      />
+      <AppText>{suffix}</AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  phrase: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  input: {
+    width: 72,
+    minHeight: MIN_TOUCH_SIZE,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
+  invalid: {borderColor: colors.danger},
+}));
