@@ -39,16 +39,19 @@ function LiftedRow({isDragging, style, children}) {
  * memoized. It calls `startDrag` from a long press or a DragHandle, and gives
  * `moveActions` to `getAccessibilityActionProps`.
  * `onMove({row, fromIndex, toIndex})` must update `rows` synchronously.
+ * `onPendingMoveChange` receives `{fromIndex, toIndex}` as a drag passes other
+ * rows, and null when it ends. `ref` is the FlatList's, and must be an object.
  */
 export default function SortableList({
   rows,
   renderRow,
   onMove,
+  onPendingMoveChange,
   rowStyle,
   ...listProps
 }) {
   const {haptics} = useServices();
-  const [isDragging, setIsDragging] = useState(false);
+  const [draggedIndex, setDraggedIndex] = useState(null);
 
   const reportMove = useStableCallback((fromIndex, toIndex) => {
     if (toIndex !== fromIndex && toIndex >= 0 && toIndex < rows.length) {
@@ -56,13 +59,20 @@ export default function SortableList({
     }
   });
 
-  function handleDragBegin() {
+  function handleDragBegin(index) {
     haptics.playTick();
-    setIsDragging(true);
+    setDraggedIndex(index);
+  }
+
+  function handlePlaceholderIndexChange(toIndex) {
+    if (draggedIndex !== null) {
+      onPendingMoveChange?.({fromIndex: draggedIndex, toIndex});
+    }
   }
 
   function handleDragEnd({from, to}) {
-    setIsDragging(false);
+    setDraggedIndex(null);
+    onPendingMoveChange?.(null);
     reportMove(from, to);
   }
 
@@ -95,6 +105,8 @@ export default function SortableList({
       containerStyle={styles.fill}
       style={styles.fill}
       windowSize={5}
+      // Memoizes FlatList's item renderer, so that unchanged cells do not render.
+      strictMode
       {...listProps}
       data={rows}
       keyExtractor={getRowKey}
@@ -102,8 +114,9 @@ export default function SortableList({
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       // The scroll gesture would otherwise cancel the drag.
-      enabled={!isDragging}
+      enabled={draggedIndex === null}
       onDragBegin={handleDragBegin}
+      onPlaceholderIndexChange={handlePlaceholderIndexChange}
       onDragEnd={handleDragEnd}
     />
   );

@@ -1,0 +1,138 @@
+import {computed} from 'mobx';
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+import {PAGE_PADDING, RADIUS} from '../../../theme/metrics';
+import {createStylesHook} from '../../../theme/use_theme';
+import {isBlankText} from '../../../utils/checklist_items';
+import {isRightToLeftText} from '../../../utils/text_direction';
+import {getAccessibilityActionProps} from '../../common/accessibility_actions';
+import AppText from '../../common/app_text';
+import DragHandle from '../../common/drag_handle';
+import IconButton from '../../common/icon_button';
+import Touchable from '../../common/touchable';
+import SwipeExclusionZone from '../../reader/swipe_exclusion_zone';
+import ItemCheckbox from './item_checkbox';
+import ItemInput from './item_input';
+import {getItemTextStyle, SEPARATOR_HEIGHT} from './item_metrics';
+
+function ChecklistRow({
+  checklist,
+  item,
+  textScale,
+  isReadOnly,
+  isDragging,
+  startDrag,
+  moveActions,
+  onTextPressIn,
+  onTextPress,
+  onHeightChange,
+}) {
+  const styles = useStyles();
+  const {editor} = checklist;
+  // With `computed`, a change of item renders the two rows that it concerns, not all.
+  const hasInput = computed(() => editor.hasInput(item.id)).get();
+  const isRevealed = computed(() => checklist.revealedItemId === item.id).get();
+  const isBlank = isBlankText(item.text);
+  const label = isBlank ? 'Empty item' : item.text;
+  const textStyle = [
+    getItemTextStyle(textScale),
+    isRightToLeftText(item.text) && styles.rightToLeftText,
+  ];
+  const deleteAction = {
+    label: 'Delete item',
+    onPress: () => checklist.deleteItem(item.id),
+  };
+
+  function renderText() {
+    const text = (
+      <AppText
+        color={item.done || isBlank ? 'textSecondary' : 'text'}
+        allowFontScaling={false}
+        style={[textStyle, item.done && styles.doneText]}>
+        {label}
+      </AppText>
+    );
+    if (isReadOnly) {
+      return text;
+    }
+    return hasInput ? (
+      <ItemInput editor={editor} item={item} style={textStyle} />
+    ) : (
+      <Touchable
+        label={`Edit ${label}`}
+        onPressIn={onTextPressIn}
+        onPress={() => onTextPress(item.id)}
+        {...getAccessibilityActionProps([...moveActions, deleteAction])}>
+        {text}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      onLayout={({nativeEvent}) =>
+        onHeightChange(item.id, nativeEvent.layout.height)
+      }
+      style={[
+        styles.row,
+        isRevealed && styles.revealedRow,
+        isDragging && styles.draggedRow,
+      ]}>
+      <ItemCheckbox
+        label={label}
+        isChecked={item.done}
+        textScale={textScale}
+        onPress={isReadOnly ? undefined : () => checklist.toggleItem(item.id)}
+      />
+      <View style={styles.text}>{renderText()}</View>
+      <View style={styles.controls}>
+        {!isReadOnly && hasInput && (
+          <IconButton
+            {...deleteAction}
+            icon={XMarkIcon}
+            color="textSecondary"
+          />
+        )}
+        {!isReadOnly && (
+          <SwipeExclusionZone>
+            <DragHandle
+              label={`Reorder ${label}`}
+              startDrag={startDrag}
+              moveActions={moveActions}
+            />
+          </SwipeExclusionZone>
+        )}
+      </View>
+      {!isDragging && <View style={styles.separator} />}
+    </View>
+  );
+}
+
+export default observer(ChecklistRow);
+
+const useStyles = createStylesHook(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    paddingBottom: SEPARATOR_HEIGHT,
+    borderRadius: RADIUS.card,
+  },
+  revealedRow: {backgroundColor: colors.accentSurface},
+  draggedRow: {backgroundColor: colors.surfaceRaised},
+  text: {flex: 1},
+  doneText: {textDecorationLine: 'line-through'},
+  rightToLeftText: {textAlign: 'right', writingDirection: 'rtl'},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: PAGE_PADDING,
+  },
+  separator: {
+    position: 'absolute',
+    left: PAGE_PADDING,
+    right: PAGE_PADDING,
+    bottom: 0,
+    height: SEPARATOR_HEIGHT,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,107 @@
+import {observer} from 'mobx-react';
+import {useCallback, useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
+import {PAGE_PADDING, SPACING} from '../../../theme/metrics';
+import {MIN_ZOOM} from '../../../utils/zoom';
+import Button from '../../common/button';
+import SortableList from '../../common/sortable_list';
+import {useStableCallback} from '../../common/use_stable_callback';
+import {useSingleTap} from '../note/use_single_tap';
+import {useTextScale} from '../note/use_text_scale';
+import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
+import ChecklistRow from './checklist_row';
+import {useChecklistScrolling} from './use_checklist_scrolling';
+import {useRowLayouts} from './use_row_layouts';
+
+function ItemList({page, isCurrent, isReadOnly}) {
+  const {checklist} = page;
+  const textScale = useTextScale(page.zoom);
+  const singleTap = useSingleTap();
+  const windowWidth = useWindowDimensions().width;
+  const [viewport, setViewport] = useState({width: windowWidth, height: 0});
+  const {getItemLayout, setRowHeight} = useRowLayouts(
+    textScale,
+    viewport.width,
+  );
+  const {listRef, updateScrollOffset, handleScrollOffsetChange} =
+    useChecklistScrolling(checklist, viewport.height, getItemLayout);
+
+  // A double tap resets the zoom, so only a zoomed page waits for a second tap.
+  const handleTextPress = useStableCallback(itemId =>
+    singleTap.handlePress(
+      () => checklist.editor.startEditing(itemId),
+      page.zoom === MIN_ZOOM ? 0 : DOUBLE_TAP_DELAY_MS,
+    ),
+  );
+
+  const handleHeightChange = useStableCallback((itemId, height) => {
+    setRowHeight(itemId, height);
+    // Any measured height can displace the revealed item from its estimated offset.
+    if (checklist.editor.hasInput(itemId) || checklist.revealedItemId) {
+      updateScrollOffset();
+    }
+  });
+
+  const renderRow = useCallback(
+    ({row, ...dragProps}) => (
+      <ChecklistRow
+        {...dragProps}
+        checklist={checklist}
+        item={row}
+        textScale={textScale}
+        isReadOnly={isReadOnly}
+        onTextPressIn={singleTap.handlePressIn}
+        onTextPress={handleTextPress}
+        onHeightChange={handleHeightChange}
+      />
+    ),
+    [
+      checklist,
+      handleHeightChange,
+      handleTextPress,
+      isReadOnly,
+      singleTap,
+      textScale,
+    ],
+  );
+
+  const addButton = (
+    <Button
+      variant="text"
+      icon={PlusIcon}
+      label="Add item"
+      onPress={() => checklist.editor.appendItem()}
+      style={styles.addButton}
+    />
+  );
+
+  return (
+    <SortableList
+      ref={listRef}
+      rows={checklist.items}
+      renderRow={renderRow}
+      getItemLayout={getItemLayout}
+      initialNumToRender={14}
+      // A neighboring page needs only the rows that a page turn uncovers.
+      windowSize={isCurrent ? 5 : 1}
+      ListFooterComponent={isReadOnly ? null : addButton}
+      onMove={({row, toIndex}) => checklist.moveItem(row.id, toIndex)}
+      onContainerLayout={({layout}) => setViewport(layout)}
+      onScrollOffsetChange={handleScrollOffsetChange}
+      onScrollBeginDrag={() => checklist.clearRevealedItem()}
+    />
+  );
+}
+
+export default observer(ItemList);
+
+const styles = StyleSheet.create({
+  addButton: {
+    justifyContent: 'flex-start',
+    gap: PAGE_PADDING,
+    minHeight: 48,
+    marginBottom: SPACING.lg,
+    paddingHorizontal: PAGE_PADDING,
+  },
+});
