@@ -1,4 +1,5 @@
 import {PAGER_ROUTE_OPTIONS} from '../stacks/route_options';
+import PageListScreen from './PageList';
 import ReaderScreen from './Reader';
 
 export const READER_ROUTES = [
@@ -7,4 +8,5 @@ export const READER_ROUTES = [
     getComponent: () => ReaderScreen,
     options: PAGER_ROUTE_OPTIONS,
   },
+  {name: 'PageList', getComponent: () => PageListScreen},
 ];

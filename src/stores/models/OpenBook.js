@@ -2,10 +2,12 @@ import {flow, getEnv, types} from 'mobx-state-tree';
 import {updateLastPageIndex} from '../../database/book_repository';
 import * as pageRepository from '../../database/page_repository';
 import {logError} from '../../utils/app_error';
+import {moveItem} from '../../utils/arrays';
 import {createId} from '../../utils/ids';
 import {clampNumber} from '../../utils/numbers';
-import {getStores, runOperation} from '../operations';
+import {commitTransaction, getStores, runOperation} from '../operations';
 import NoteEditor from './NoteEditor';
+import PageList from './PageList';
 
 /** The book in the reader: the order of its pages, and the page on show. */
 const OpenBook = types
@@ -13,6 +15,7 @@ const OpenBook = types
     id: types.string,
     currentIndex: 0,
     editor: types.optional(NoteEditor, {}),
+    pageList: types.optional(PageList, {}),
   })
   .volatile(() => ({pageIds: [], currentPage: null, isLoaded: false}))
   .views(self => ({
@@ -46,6 +49,7 @@ const OpenBook = types
       /** Ends editing, saves, and lets the search index catch up. */
       async leavePage() {
         self.editor.releaseDocument();
+        self.currentPage?.checklist.editor.stopEditing();
         await autosave.flushEdits();
         search.scheduleIndexing();
       },
@@ -81,7 +85,7 @@ const OpenBook = types
         });
       },
 
-      /** Inserts a page after the current one and shows it. A note opens in the editor. */
+      /** Inserts a page after the current one and shows it. A note or a checklist opens for typing. */
       addPage: flow(function* (type) {
         const row = {
           id: createId(),
@@ -99,6 +103,8 @@ const OpenBook = types
           yield self.loadPages(row.id);
           if (type === 'note') {
             self.editNote(page);
+          } else if (type === 'checklist') {
+            page.checklist.editor.appendItem();
           }
         }
         return isCommitted;
@@ -110,6 +116,31 @@ const OpenBook = types
           self.editor.startEditing(page, caret);
         }
       },
+
+      /** Shows the new order at once, on the same page, and reverts it if the write fails. */
+      reorderPage: flow(function* (pageId, toIndex) {
+        const fromIndex = self.pageIds.indexOf(pageId);
+        if (fromIndex === -1) {
+          return false;
+        }
+        self.setPageIds(moveItem(self.pageIds, fromIndex, toIndex));
+        const isCommitted = yield commitTransaction(self, transaction =>
+          pageRepository.reorderPage(transaction, self.id, pageId, toIndex),
+        );
+        if (!isCommitted) {
+          yield self.loadPages();
+        }
+        return isCommitted;
+      }),
+
+      /** Appends the page to another book. Resolves with whether it was moved. */
+      movePage: flow(function* (pageId, targetBookId) {
+        const isCommitted = yield library.commitChange(transaction =>
+          pageRepository.movePage(transaction, self.id, pageId, targetBookId),
+        );
+        yield self.loadPages();
+        return isCommitted;
+      }),
 
       deletePage: flow(function* (pageId) {
         yield library.commitChange(transaction =>

@@ -1,0 +1,23 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {describePages} from '../fixtures/library_descriptions';
+import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+
+test('the Page List has no string outside Text for any page type', async () => {
+  await renderApp(
+    describePages([
+      {html: ''},
+      {clips: []},
+      {title: 'Kit', items: [{text: 'Coat'}]},
+    ]),
+  );
+  await fireEventAsync.press(
+    screen.getByRole('button', {name: 'Biology, 3 pages'}),
+  );
+
+  await fireEventAsync.press(
+    await screen.findByRole('button', {name: 'Pages'}),
+  );
+  await screen.findByRole('button', {name: 'Page 3, Kit'});
+
+  expect(getStringsOutsideText()).toEqual([]);
+});
