@@ -7,6 +7,9 @@ import {
   zip,
 } from 'react-native-zip-archive';
 
+// iOS drops errno, and gives a full disk the same code as a corrupt entry.
+const IOS_WRITE_FAILURE_MESSAGE = 'failed to write extracted file';
+
 // The library runs one operation at a time, so every event belongs to this one.
 async function reportProgress(onProgress, runOperation) {
   const subscription = subscribe(({progress}) => onProgress?.(progress));
@@ -36,18 +39,23 @@ export function createZipArchive() {
     /** Resolves with `{path, size, isDirectory, isEncrypted}` for each entry. */
     listEntries: archivePath => listContents(archivePath),
 
+    /** Extracts `entryPaths`, or else every entry. */
     async extractArchive(
       archivePath,
       outputDirectory,
-      {signal, onProgress} = {},
+      {entryPaths, signal, onProgress} = {},
     ) {
       // The library's own `signal` option rejects while native code is still
       // writing, which would race with the caller's removal of outputDirectory.
       signal?.addEventListener('abort', cancel);
       try {
         await reportProgress(onProgress, () =>
-          unzip(archivePath, outputDirectory),
+          unzip(archivePath, outputDirectory, {entries: entryPaths}),
         );
+      } catch (error) {
+        throw error.message === IOS_WRITE_FAILURE_MESSAGE
+          ? Object.assign(new Error(error.message), {code: 'ENOSPC'})
+          : error;
       } finally {
         signal?.removeEventListener('abort', cancel);
       }

@@ -59,9 +59,9 @@ function parseEntries(bytes) {
   }
 }
 
-function inflateEntries(bytes) {
+function inflateEntries(bytes, isSelected) {
   try {
-    return unzipSync(bytes);
+    return unzipSync(bytes, {filter: ({name}) => isSelected(name)});
   } catch (error) {
     throw createZipError('ERR_UNZIP', error.message);
   }
@@ -135,11 +135,12 @@ export function createFakeZipArchive(fileSystem) {
     async extractArchive(
       archivePath,
       outputDirectory,
-      {signal, onProgress} = {},
+      {entryPaths, signal, onProgress} = {},
     ) {
       const bytes = await readFile(archivePath);
-      const entries = parseEntries(bytes);
-      const contents = inflateEntries(bytes);
+      const isSelected = path => entryPaths?.includes(path) ?? true;
+      const entries = parseEntries(bytes).filter(({path}) => isSelected(path));
+      const contents = inflateEntries(bytes, isSelected);
       await fileSystem.makeDirectory(outputDirectory);
       for (const [index, entry] of entries.entries()) {
         assertNotAborted(signal);
