@@ -1,1 +1,5 @@
-export const BACKUP_ROUTES = [];
+import BackupScreen from './Backup';
+
+export const BACKUP_ROUTES = [
+  {name: 'Backup', getComponent: () => BackupScreen},
+];

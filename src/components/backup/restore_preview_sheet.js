@@ -1,0 +1,83 @@
+import {useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
+import {SPACING} from '../../theme/metrics';
+import {useTheme} from '../../theme/use_theme';
+import {formatDate, formatTime} from '../../utils/date_formatting';
+import {formatBytes, formatCount} from '../../utils/formatting';
+import AppText from '../common/app_text';
+import Button from '../common/button';
+import Sheet from '../sheets/sheet';
+import SheetTitle from '../sheets/sheet_title';
+import Card from './card';
+import CountGrid from './count_grid';
+
+function describeReplacement(libraryCounts) {
+  if (libraryCounts?.books > 0) {
+    const books = formatCount(libraryCounts.books, 'book');
+    const pages = formatCount(libraryCounts.pages, 'page');
+    const reminders = formatCount(libraryCounts.reminders, 'reminder');
+    return libraryCounts.reminders > 0
+      ? `This replaces the ${books}, ${pages} and ${reminders} now on this phone.`
+      : `This replaces the ${books} and ${pages} now on this phone.`;
+  }
+  return libraryCounts?.categories === 0 && libraryCounts.reminders === 0
+    ? 'There are no notes on this phone, so nothing will be lost.'
+    : 'This replaces everything now in Notebook Pages on this phone.';
+}
+
+/** Its result is true when the user chooses "Replace all". */
+export default function RestorePreviewSheet({
+  stagedBackup,
+  libraryCounts,
+  onClose,
+}) {
+  const {colors} = useTheme();
+  const sheetRef = useRef(null);
+  const {manifest, sizeBytes} = stagedBackup;
+  const createdAt = new Date(manifest.createdAt);
+  const title = `Backup from ${formatDate(createdAt, {day: 'numeric', month: 'long', year: 'numeric'})}`;
+  return (
+    <Sheet
+      ref={sheetRef}
+      label={title}
+      header={<SheetTitle title={title} />}
+      onClose={onClose}>
+      <View style={styles.verification}>
+        <CheckBadgeIcon size={20} color={colors.success} />
+        <AppText
+          variant="detail"
+          color="success"
+          style={styles.verificationText}>
+          {`Backup checked · ${formatTime(createdAt)} · ${formatBytes(sizeBytes)}`}
+        </AppText>
+      </View>
+      <Card>
+        <CountGrid counts={manifest.counts} />
+      </Card>
+      <AppText variant="detail" color="textSecondary">
+        {describeReplacement(libraryCounts)}
+      </AppText>
+      <Button
+        variant="destructive"
+        label="Replace all"
+        onPress={() => sheetRef.current.close(true)}
+      />
+      <Button
+        variant="secondary"
+        label="Cancel"
+        onPress={() => sheetRef.current.close(false)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  verification: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: -SPACING.sm,
+  },
+  verificationText: {flex: 1},
+});

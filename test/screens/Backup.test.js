@@ -1,0 +1,39 @@
+import {configure, fireEvent, screen} from '@testing-library/react-native';
+import {buildArchive} from '../fixtures/backup_archives';
+import {describeFullLibrary} from '../fixtures/backup_library';
+import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+
+configure({asyncUtilTimeout: 15000});
+
+// The handler of "Choose a backup" settles only when the preview closes, so no press is awaited.
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+test('a cancelled share renders its banner', async () => {
+  const {services} = await renderApp(describeFullLibrary());
+  services.shareSheet.setNextResult(false);
+
+  await pressButton('Backup & Restore');
+  await pressButton('Create backup');
+
+  expect(
+    await screen.findByText('Not saved outside this phone'),
+  ).toBeOnTheScreen();
+  expect(getStringsOutsideText()).toEqual([]);
+});
+
+test('choosing a backup renders its preview', async () => {
+  const {services} = await renderApp(describeFullLibrary());
+  services.documentPicker.setNextPick({content: buildArchive()});
+
+  await pressButton('Backup & Restore');
+  await pressButton('Choose a backup');
+
+  expect(
+    await screen.findByText(
+      'This replaces the 1 book, 3 pages and 1 reminder now on this phone.',
+    ),
+  ).toBeOnTheScreen();
+  expect(getStringsOutsideText()).toEqual([]);
+});
