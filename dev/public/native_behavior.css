@@ -61,3 +61,8 @@ body,
 .device-screen div[class*='1udh08x'] {
   overflow: clip;
 }
+
+/* Without an :active rule, Chromium moves a touch on a slider to a nearby button. */
+.device-screen [role='slider']:active {
+  cursor: grabbing;
+}
