@@ -1,17 +1,9 @@
-import {serializeBlock} from './serialization';
+import {getBlocks} from './serialization';
 
-function getBlockHtml(block) {
-  return serializeBlock(block).html;
-}
-
-export function getAllBlocks(doc) {
-  return doc.children.map(getBlockHtml);
-}
-
-/** Describes the change between two documents as one splice of top-level blocks. */
+/** Describes the change between two documents as one splice of blocks. */
 export function getBlockSplice(previousDoc, nextDoc) {
-  const previous = previousDoc.children;
-  const next = nextDoc.children;
+  const previous = getBlocks(previousDoc);
+  const next = getBlocks(nextDoc);
   const maxSharedCount = Math.min(previous.length, next.length);
 
   let prefixCount = 0;
@@ -33,8 +25,6 @@ export function getBlockSplice(previousDoc, nextDoc) {
   return {
     startIndex: prefixCount,
     deleteCount: previous.length - prefixCount - suffixCount,
-    blocks: next
-      .slice(prefixCount, next.length - suffixCount)
-      .map(getBlockHtml),
+    blocks: next.slice(prefixCount, next.length - suffixCount),
   };
 }

@@ -29,7 +29,10 @@ export const EXTENSIONS = [
   BulletListBridge.tiptapExtension.configure(AUTOMATIC_DIRECTION),
   OrderedListBridge.tiptapExtension.configure(AUTOMATIC_DIRECTION),
   ListItemBridge.tiptapExtension,
-  LinkBridge.tiptapExtension.configure({isAllowedUri: hasWebScheme}),
+  // Text typed after a link is not part of it, and a pasted URL replaces the selection.
+  LinkBridge.tiptapExtension
+    .extend({inclusive: false})
+    .configure({isAllowedUri: hasWebScheme, linkOnPaste: false}),
   HighlightBridge.tiptapExtension.configure({multicolor: false}),
   BoldBridge.tiptapExtension,
   ItalicBridge.tiptapExtension,

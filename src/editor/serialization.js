@@ -1,4 +1,5 @@
 import {escapeAttribute, escapeHtmlText} from '../utils/html_escaping';
+import {sumNumbers} from '../utils/numbers';
 
 const NODE_TAGS = {
   paragraph: 'p',
@@ -18,8 +19,8 @@ const MARK_TAGS = {
 
 const textEncoder = new TextEncoder();
 
-// ProseMirror nodes are immutable, so an unchanged block is serialized once.
-const serializedBlocks = new WeakMap();
+// ProseMirror nodes are immutable, so an unchanged node is serialized once.
+const serializedNodes = new WeakMap();
 
 function getOpeningMarkTag({type, attrs}) {
   return type.name === 'link'
@@ -46,43 +47,67 @@ function serializeMarkTransition(openMarks, nextMarks) {
   ].join('');
 }
 
-function serializeChildren(node) {
+function serializeInlineContent(textblock) {
   let html = '';
   let openMarks = [];
-  node.forEach(child => {
-    html +=
-      serializeMarkTransition(openMarks, child.marks) + serializeNode(child);
+  textblock.forEach(child => {
+    html += serializeMarkTransition(openMarks, child.marks);
+    html += child.isText ? escapeHtmlText(child.text) : '<br>';
     openMarks = child.marks;
   });
   return html + serializeMarkTransition(openMarks, []);
 }
 
-function serializeNode(node) {
-  if (node.isText) {
-    return escapeHtmlText(node.text);
-  }
-  if (node.type.name === 'hardBreak') {
-    return '<br>';
-  }
+function getTags({type, attrs}) {
   const tag =
-    node.type.name === 'heading'
-      ? `h${node.attrs.level}`
-      : NODE_TAGS[node.type.name];
+    type.name === 'heading' ? `h${attrs.level}` : NODE_TAGS[type.name];
   const attributes =
-    tag === 'ol' && node.attrs.start !== 1
-      ? ` start="${node.attrs.start}"`
-      : '';
-  return `<${tag}${attributes}>${serializeChildren(node)}</${tag}>`;
+    tag === 'ol' && attrs.start !== 1 ? ` start="${attrs.start}"` : '';
+  return {openingTag: `<${tag}${attributes}>`, closingTag: `</${tag}>`};
 }
 
-/** Returns `{html, byteCount}` for a top-level node. */
-export function serializeBlock(node) {
-  if (!serializedBlocks.has(node)) {
-    const html = serializeNode(node);
-    serializedBlocks.set(node, {
-      html,
-      byteCount: textEncoder.encode(html).length,
-    });
+function serializeTextblock(node) {
+  const {openingTag, closingTag} = getTags(node);
+  const html = openingTag + serializeInlineContent(node) + closingTag;
+  return {blocks: [html], byteCount: textEncoder.encode(html).length};
+}
+
+function serializeContainer(node) {
+  const {openingTag, closingTag} = getTags(node);
+  return {
+    blocks: [openingTag].concat(getBlocks(node), closingTag),
+    byteCount: openingTag.length + countBytes(node) + closingTag.length,
+  };
+}
+
+function serializeNode(node) {
+  if (!serializedNodes.has(node)) {
+    serializedNodes.set(
+      node,
+      node.isTextblock ? serializeTextblock(node) : serializeContainer(node),
+    );
   }
-  return serializedBlocks.get(node);
+  return serializedNodes.get(node);
+}
+
+/**
+ * Returns the HTML inside `parentNode` as blocks, which the host concatenates. A block
+ * is one paragraph or one tag of a list or quote, so an edit in a long list changes few.
+ */
+export function getBlocks(parentNode) {
+  // This runs on every keystroke, and flatMap is several times slower.
+  const blocks = [];
+  for (const child of parentNode.children) {
+    for (const block of serializeNode(child).blocks) {
+      blocks.push(block);
+    }
+  }
+  return blocks;
+}
+
+/** Returns the UTF-8 size of the HTML inside `parentNode`. */
+export function countBytes(parentNode) {
+  return sumNumbers(
+    parentNode.children.map(child => serializeNode(child).byteCount),
+  );
 }

@@ -1,14 +1,16 @@
 import {EditorState, Selection} from '@10play/tentap-editor/web';
 import {applyAppearance} from './appearance';
-import {getAllBlocks, getBlockSplice} from './block_changes';
+import {getBlockSplice} from './block_changes';
 import {getToolbarState, runCommand} from './commands';
 import {listenToHost, sendToHost} from './host_channel';
+import {convertStoredHtml} from './paste/html_conversion';
+import {createPastePlugin} from './paste/paste_plugin';
 import {getScrollAnchor, scroller, scrollToAnchor} from './scrolling';
+import {getBlocks} from './serialization';
 import {createSizeLimitPlugin, DOCUMENT_LOAD} from './size_limit';
 import {undoLimitPlugin} from './undo_limit';
 
-/** A new EditorState has no history, so undo never crosses documents. */
-function replaceDocument(editor, html) {
+function setContent(editor, html) {
   editor
     .chain()
     .setMeta(DOCUMENT_LOAD, true)
@@ -18,6 +20,15 @@ function replaceDocument(editor, html) {
       parseOptions: {preserveWhitespace: true},
     })
     .run();
+}
+
+/** A new EditorState has no history, so undo never crosses documents. */
+function replaceDocument(editor, html) {
+  setContent(editor, html);
+  const isEditorOutput = getBlocks(editor.state.doc).join('') === html;
+  if (!isEditorOutput) {
+    setContent(editor, convertStoredHtml(html));
+  }
   const {doc, plugins} = editor.state;
   editor.view.updateState(EditorState.create({doc, plugins}));
   scroller.scrollTop = 0;
@@ -37,6 +48,10 @@ function placeCaret({view, state}, caret) {
   view.dispatch(view.state.tr.setSelection(selection).scrollIntoView());
 }
 
+function sendRefusal() {
+  sendToHost({type: 'editRefused'});
+}
+
 /** Connects `editor` to the host. docs/architecture.md lists the messages. */
 export function startSession(editor) {
   let documentId = null;
@@ -53,7 +68,7 @@ export function startSession(editor) {
   function sendAllBlocks() {
     sendChange({
       type: 'blocksReplaced',
-      blocks: getAllBlocks(editor.state.doc),
+      blocks: getBlocks(editor.state.doc),
     });
   }
 
@@ -78,9 +93,8 @@ export function startSession(editor) {
   }
 
   editor.registerPlugin(undoLimitPlugin);
-  editor.registerPlugin(
-    createSizeLimitPlugin(() => sendToHost({type: 'editRefused'})),
-  );
+  editor.registerPlugin(createSizeLimitPlugin(sendRefusal));
+  editor.registerPlugin(createPastePlugin(sendRefusal));
   editor.on('update', sendEdit);
   editor.on('transaction', sendToolbarState);
 

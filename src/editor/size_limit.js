@@ -1,14 +1,9 @@
 import {Plugin} from '@10play/tentap-editor/web';
 import {MAX_NOTE_BYTES} from '../utils/note_format';
-import {sumNumbers} from '../utils/numbers';
-import {serializeBlock} from './serialization';
+import {countBytes} from './serialization';
 
 /** Transaction metadata that exempts a stored note from the limit. */
 export const DOCUMENT_LOAD = 'documentLoad';
-
-function countBytes(doc) {
-  return sumNumbers(doc.children.map(block => serializeBlock(block).byteCount));
-}
 
 /** Checks every transaction, because some keyboards paste as ordinary text input. */
 export function createSizeLimitPlugin(onRefuse) {

@@ -28,3 +28,8 @@ export const undoLimitPlugin = new Plugin({
 export function hasReachedUndoLimit(state) {
   return undoLimitPlugin.getState(state) >= MAX_UNDO_STEPS;
 }
+
+/** Makes the next edit a new undo step, as `closeHistory` does, which TenTap does not export. */
+export function closeUndoStep(view) {
+  view.dispatch(view.state.tr.setMeta('closeHistory$', true));
+}

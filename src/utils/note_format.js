@@ -5,12 +5,14 @@ export const PARAGRAPH_TAGS = ['p', 'h1', 'h2', 'h3'];
 export const CONTAINER_TAGS = ['ul', 'ol', 'li', 'blockquote'];
 export const INLINE_TAGS = ['b', 'i', 's', 'mark', 'code', 'a', 'br'];
 
-/** The only attributes that a note keeps are an http(s) `href` on `a`, and `start` on `ol`. */
 export const ALLOWED_TAGS = [
   ...PARAGRAPH_TAGS,
   ...CONTAINER_TAGS,
   ...INLINE_TAGS,
 ];
+
+/** `href` must also pass `hasWebScheme`. */
+export const ALLOWED_ATTRIBUTES = {a: ['href'], ol: ['start']};
 
 export function hasWebScheme(url) {
   return /^https?:\/\//i.test(url);
