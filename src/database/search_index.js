@@ -73,6 +73,7 @@ async function writeDocuments(transaction, sources) {
   await transaction.execute(
     `UPDATE search_documents
      SET isStale = 0, normalizedTitle = value ->> 'title',
+       pageUpdatedAt = (SELECT updatedAt FROM pages WHERE pages.id = pageId),
        lengthDifference = value ->> 'lengthDifference'
      FROM json_each(?) WHERE search_documents.id = value ->> 'id'`,
     [JSON.stringify(documents)],

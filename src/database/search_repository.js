@@ -14,10 +14,10 @@ const MAX_PHRASE_LENGTH = 32;
 /** Exceeds a snippet's context, so that a snippet never ends where the excerpt was cut. */
 const EXCERPT_MARGIN = TRAILING_LENGTH + 20;
 
-/** Returns the `{sql, parameters}` conditions under which a page holds every term. */
-function createTermConditions(terms) {
+/** Returns the FTS5 phrases for `terms`, and the terms that need a scan of the text. */
+function planTermLookups(terms) {
   const phrases = [];
-  const conditions = [];
+  const scannedTerms = [];
   for (const term of terms) {
     const codePoints = [...term];
     const isIndexed = codePoints.length >= MIN_PHRASE_LENGTH;
@@ -26,19 +26,39 @@ function createTermConditions(terms) {
       phrases.push(`"${phrase.replaceAll('"', '""')}"`);
     }
     if (!isIndexed || codePoints.length > MAX_PHRASE_LENGTH) {
-      conditions.push({
-        sql: '(instr(normalizedTitle, ?) OR instr(normalizedBody, ?))',
-        parameters: [term, term],
-      });
+      scannedTerms.push(term);
     }
   }
+  return {phrases, scannedTerms};
+}
+
+/** Returns `{sql, parameters}` for the FROM and WHERE clauses that select the matches. */
+function createMatchClauses(terms, bookId) {
+  const {phrases, scannedTerms} = planTermLookups(terms);
+  const parameters = [];
+  let candidates = 'search_documents';
   if (phrases.length > 0) {
-    conditions.unshift({
-      sql: 'search_documents.id IN (SELECT rowid FROM search_trigrams(?))',
-      parameters: [phrases.join(' ')],
-    });
+    // CROSS JOIN makes the index the outer loop, so it is queried once.
+    candidates = `search_trigrams(?)
+      CROSS JOIN search_documents ON id = search_trigrams.rowid`;
+    parameters.push(phrases.join(' '));
   }
-  return conditions;
+  // Only a stale document can belong to a deleted page.
+  const conditions = [
+    '(isStale = 0 OR EXISTS (SELECT 1 FROM pages WHERE pages.id = pageId))',
+  ];
+  if (bookId !== null) {
+    conditions.push('pageId IN (SELECT id FROM pages WHERE bookId = ?)');
+    parameters.push(bookId);
+  }
+  for (const term of scannedTerms) {
+    conditions.push('(instr(normalizedTitle, ?) OR instr(normalizedBody, ?))');
+    parameters.push(term, term);
+  }
+  // SQLite omits the LEFT JOIN when no condition reads normalizedBody.
+  const sql = `FROM ${candidates} LEFT JOIN search_bodies ON documentId = id
+    WHERE ${conditions.join(' AND ')}`;
+  return {sql, parameters};
 }
 
 /**
@@ -47,22 +67,15 @@ function createTermConditions(terms) {
  * searches every book.
  */
 export async function findMatchingDocumentIds(database, {terms}, bookId) {
-  const conditions = createTermConditions(terms);
-  if (bookId !== null) {
-    conditions.push({sql: 'bookId = ?', parameters: [bookId]});
-  }
+  const {sql, parameters} = createMatchClauses(terms, bookId);
   const titleTermCount = terms
     .map(() => '(instr(normalizedTitle, ?) > 0)')
     .join(' + ');
-  // SQLite omits the LEFT JOIN when no condition reads normalizedBody.
   const [{documentIds}] = await database.execute(
-    `SELECT json_group_array(id) AS documentIds FROM (
-       SELECT search_documents.id FROM search_documents
-       JOIN pages ON pages.id = pageId
-       LEFT JOIN search_bodies ON documentId = search_documents.id
-       WHERE ${conditions.map(condition => condition.sql).join(' AND ')}
-       ORDER BY ${titleTermCount} DESC, updatedAt DESC, search_documents.id)`,
-    [...conditions.flatMap(condition => condition.parameters), ...terms],
+    `SELECT json_group_array(
+       id ORDER BY ${titleTermCount} DESC, pageUpdatedAt DESC, id
+     ) AS documentIds ${sql}`,
+    [...terms, ...parameters],
   );
   return JSON.parse(documentIds);
 }

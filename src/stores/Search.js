@@ -4,7 +4,7 @@ import {hasStaleDocuments, indexStaleBatch} from '../database/search_index';
 import {logError} from '../utils/app_error';
 import {parseNoteParagraphs} from '../utils/note_paragraphs';
 import {getPlainText} from '../utils/note_text';
-import {findTargetTextIndex} from '../utils/search_query';
+import {findTargetLocation} from '../utils/search_query';
 import SearchSession from './models/SearchSession';
 import {getStores} from './operations';
 
@@ -15,28 +15,29 @@ export const INDEXING_DELAY_MS = 100;
 const MATCH_PARAGRAPH_TOP = 48;
 
 function revealNoteMatch(note, query) {
-  const paragraphIndex = findTargetTextIndex(
+  const location = findTargetLocation(
     parseNoteParagraphs(note.displayedHtml).map(paragraph =>
       getPlainText(paragraph.inlineHtml),
     ),
     query,
   );
-  if (paragraphIndex !== -1) {
+  if (location !== null) {
     note.setScrollAnchor({
-      paragraphIndex,
+      paragraphIndex: location.textIndex,
       paragraphTop: MATCH_PARAGRAPH_TOP,
       isMatch: true,
+      matchFraction: location.fraction,
     });
   }
 }
 
 function revealChecklistMatch(checklist, query) {
-  const itemIndex = findTargetTextIndex(
+  const location = findTargetLocation(
     checklist.items.map(item => item.text),
     query,
   );
-  if (itemIndex !== -1) {
-    checklist.revealItem(checklist.items[itemIndex].id);
+  if (location !== null) {
+    checklist.revealItem(checklist.items[location.textIndex].id);
   }
 }
 

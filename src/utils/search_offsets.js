@@ -6,6 +6,9 @@ const MAX_GRAPHEME_LENGTH = 32;
 
 /** Returns the `{start, end}` of the grapheme that holds `text[offset]`. */
 export function getGraphemeRange(text, offset) {
+  if (isPlainAscii(text.slice(offset, offset + 2))) {
+    return {start: offset, end: offset + 1};
+  }
   const scanStart = Math.max(
     text.lastIndexOf(' ', offset),
     offset - MAX_GRAPHEME_LENGTH,

@@ -39,14 +39,23 @@ export function findTargetRange(normalizedText, {targets}) {
   return null;
 }
 
-/** Returns the index of the element of `texts` with the preferred target, or -1. */
-export function findTargetTextIndex(texts, query) {
-  // One call for all texts: on Android, each non-ASCII normalization calls into Java.
-  const normalizedLines = normalizeSearchText(
-    texts.map(text => text.replaceAll('\n', ' ')).join('\n'),
+/**
+ * Locates the preferred target in `texts`. Returns null, or `{textIndex, fraction}`,
+ * where `fraction` is the share of that text, from 0 to 1, before the match.
+ */
+export function findTargetLocation(texts, query) {
+  // One call for all texts: normalizing non-ASCII text has a high cost per call.
+  const lines = normalizeSearchText(
+    texts.map(text => `${text.replaceAll('\n', ' ')}\n`).join(''),
   );
-  const range = findTargetRange(normalizedLines, query);
-  return range === null
-    ? -1
-    : normalizedLines.slice(0, range.start).split('\n').length - 1;
+  const range = findTargetRange(lines, query);
+  if (range === null) {
+    return null;
+  }
+  const lineStart = lines.lastIndexOf('\n', range.start) + 1;
+  const lineEnd = lines.indexOf('\n', range.start);
+  return {
+    textIndex: lines.slice(0, lineStart).split('\n').length - 1,
+    fraction: (range.start - lineStart) / (lineEnd - lineStart),
+  };
 }

@@ -76,6 +76,24 @@ test('a long note opens scrolled to the match', async ({page}) => {
   ).toBeInViewport();
 });
 
+test('a paragraph taller than the screen opens scrolled to the match', async ({
+  page,
+}) => {
+  const filler = 'An ordinary sentence. '.repeat(200);
+  const html = `<p>${filler}<b>centromere</b> ${filler}</p>`;
+  await launchSearch(
+    page,
+    describePages([{title: 'Essay', html}]),
+    'centromere',
+  );
+
+  await getResult(page, 'Essay').tap();
+
+  await expect(
+    getReadingView(page).getByText('centromere', {exact: true}),
+  ).toBeInViewport();
+});
+
 test('the note that is already open scrolls to the match', async ({page}) => {
   await launchReader(page, LONG_PAGES);
   await searchOpenBook(page, 'centromere');

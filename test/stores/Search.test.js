@@ -115,6 +115,14 @@ describe('on a full disk', () => {
     });
   });
 
+  test('a deleted page that is still in the index is not counted', async () => {
+    const app = await launchIndexedReader();
+    await app.database.execute("DELETE FROM pages WHERE title = 'Meiosis'");
+    app.services.database.setDiskFull(true);
+
+    expect((await runSearch(app, 'text')).results.pageCount).toBe(1);
+  });
+
   test('the index catches up once there is space', async () => {
     const app = await launchWithStalePage();
     await runSearch(app, 'spindle');
@@ -186,6 +194,15 @@ describe('revealMatch', () => {
       paragraphIndex: 3,
       isMatch: true,
     });
+  });
+
+  test('gives the share of the paragraph that precedes the match', async () => {
+    const html = '<p>first</p><p>12345678 end</p>';
+    const app = await launchApp(describePages([{title: 'Note', html}]));
+
+    const page = await revealMatch(app, app.ids.Note, 'end');
+
+    expect(page.note.scrollAnchor.matchFraction).toBe(0.75);
   });
 
   test('sets no anchor when only the title matches', async () => {

@@ -30,12 +30,14 @@ export const SEARCH_SCHEMA = [
   // One row for each page. id is explicit because VACUUM renumbers implicit
   // rowids. pageId is not a foreign key: a deleted page's row is only marked
   // stale, so deleting a large book does not wait for the index.
+  // pageUpdatedAt is copied at indexing, so that ranking needs no join.
   // lengthDifference is how much normalization changed the length of the body.
   `CREATE TABLE search_documents (
     id INTEGER PRIMARY KEY,
     pageId TEXT NOT NULL UNIQUE,
     isStale INTEGER NOT NULL DEFAULT 1 CHECK (isStale IN (0, 1)),
     normalizedTitle TEXT NOT NULL DEFAULT '',
+    pageUpdatedAt TEXT NOT NULL DEFAULT '',
     lengthDifference INTEGER NOT NULL DEFAULT 0 CHECK (lengthDifference >= 0)
   ) STRICT`,
   'CREATE INDEX stale_search_documents ON search_documents (id) WHERE isStale = 1',
