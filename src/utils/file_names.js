@@ -1,3 +1,4 @@
+/* global TextEncoder -- Hermes provides it, unlike TextDecoder. */
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {normalizeLine} from './names';
 

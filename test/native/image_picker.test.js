@@ -1,0 +1,77 @@
+import {Platform} from 'react-native';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {createImagePicker} from '../../src/native/image_picker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+const imagePicker = createImagePicker();
+
+test('an iOS asset has a standard MIME type and no generated name', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [
+      {
+        uri: 'file:///My%20App/tmp/6F1C.jpg',
+        fileName: '6F1C.jpg',
+        type: 'image/jpg',
+      },
+    ],
+  });
+
+  expect(await imagePicker.pickImages()).toEqual([
+    {path: '/My App/tmp/6F1C.jpg', name: null, mimeType: 'image/jpeg'},
+  ]);
+});
+
+test('an Android library asset keeps its display name', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [
+      {
+        uri: 'file:///cache/rn_image_picker_lib_temp_6f1c.png',
+        fileName: 'Slide.png',
+        type: 'image/png',
+      },
+    ],
+  });
+
+  expect(await imagePicker.pickImages()).toMatchObject([{name: 'Slide.png'}]);
+});
+
+test.each([
+  ['ios', 0.9],
+  ['android', 1],
+])(
+  'on %s any number of pictures is picked at quality %d',
+  async (os, quality) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    launchImageLibrary.mockResolvedValue({didCancel: true});
+
+    await imagePicker.pickImages();
+
+    expect(launchImageLibrary).toHaveBeenLastCalledWith({
+      mediaType: 'photo',
+      assetRepresentationMode: 'compatible',
+      selectionLimit: 0,
+      quality,
+    });
+  },
+);
+
+test('a cancellation resolves with no images', async () => {
+  launchCamera.mockResolvedValue({didCancel: true});
+
+  expect(await imagePicker.captureImages()).toEqual([]);
+});
+
+test.each([
+  ['camera_unavailable', 'CAMERA_UNAVAILABLE'],
+  ['others', 'IMAGE_PICKER_FAILED'],
+])('errorCode %s rejects with %s', async (errorCode, expectedCode) => {
+  launchCamera.mockResolvedValue({errorCode});
+
+  await expect(imagePicker.captureImages()).rejects.toMatchObject({
+    code: expectedCode,
+  });
+});
