@@ -53,6 +53,13 @@ const Recorder = types
       self.visiblePageId = pageId;
     },
 
+    /** Keeps the recording bar's link valid when its page moves to another book. */
+    handlePageMove(pageId, bookId) {
+      if (self.clip?.pageId === pageId) {
+        self.clip = {...self.clip, bookId};
+      }
+    },
+
     dismissAutomaticStop() {
       self.automaticStop = null;
     },
