@@ -9,6 +9,13 @@ const UNTRANSPILED_PACKAGES = [
   '@jsamr',
   'stringify-entities',
   'character-entities',
+  'mdast-util',
+  'micromark-util',
+  'unist-util',
+  'decode-named-character-reference',
+  'devlop',
+  'longest-streak',
+  'zwitch',
 ];
 
 module.exports = {

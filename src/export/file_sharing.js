@@ -1,22 +1,33 @@
 import {createFileName} from '../utils/file_names';
 
+export async function recreateDirectory(fileSystem, directory) {
+  if (await fileSystem.exists(directory)) {
+    await fileSystem.remove(directory);
+  }
+  await fileSystem.makeDirectory(directory);
+}
+
 /**
- * Opens the share sheet for a file named after `title`, which `writeFile(path)`
- * creates. Resolves with false when the user cancels.
+ * Resolves with the path for a file to share, named after `title`.
  *
  * Android shares only from the cache directory, and its recipient reads the file
  * after the sheet has closed. Each share therefore removes the previous file.
+ */
+export async function createSharePath(fileSystem, title, extension) {
+  const shareDirectory = `${fileSystem.cacheDirectory}/share`;
+  await recreateDirectory(fileSystem, shareDirectory);
+  return `${shareDirectory}/${createFileName(title, extension)}`;
+}
+
+/**
+ * Opens the share sheet for a file named after `title`, which `writeFile(path)`
+ * creates. Resolves with false when the user cancels.
  */
 export async function shareTitledFile(
   {fileSystem, shareSheet},
   {title, extension, mimeType, writeFile},
 ) {
-  const shareDirectory = `${fileSystem.cacheDirectory}/share`;
-  if (await fileSystem.exists(shareDirectory)) {
-    await fileSystem.remove(shareDirectory);
-  }
-  await fileSystem.makeDirectory(shareDirectory);
-  const path = `${shareDirectory}/${createFileName(title, extension)}`;
+  const path = await createSharePath(fileSystem, title, extension);
   await writeFile(path);
   return shareSheet.shareFile({path, mimeType});
 }

@@ -5,6 +5,7 @@ import {createMediaStorage} from '../database/media_storage';
 import {logError} from '../utils/app_error';
 import Autosave from './Autosave';
 import Backup from './Backup';
+import Exporter from './Exporter';
 import Library from './Library';
 import Notices from './Notices';
 import OpenPages from './OpenPages';
@@ -23,6 +24,7 @@ const RootStore = types
   .model('RootStore', {
     autosave: types.optional(Autosave, {}),
     backup: types.optional(Backup, {}),
+    exporter: types.optional(Exporter, {}),
     library: types.optional(Library, {}),
     notices: types.optional(Notices, {}),
     openPages: types.optional(OpenPages, {}),

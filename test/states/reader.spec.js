@@ -117,3 +117,16 @@ defineState('reader_delete_confirmation', async page => {
   await tapButton(page, 'Delete page');
   await expect(page.getByText('Delete page 3?')).toBeVisible();
 });
+
+defineState('reader_exporting', async page => {
+  await openSampleNote(page);
+  await page.evaluate(() => {
+    window.previewServices.zipArchive.createArchive = () =>
+      new Promise(() => {});
+  });
+  await chooseMenuItem(page, 'Book options', 'Export book');
+  await expect(page.getByLabel('Export progress')).toHaveAttribute(
+    'aria-valuenow',
+    '70',
+  );
+});

@@ -3,6 +3,8 @@ import {observer} from 'mobx-react';
 import {MAX_ZOOM, MIN_ZOOM, ZOOM_STEP} from '../../utils/zoom';
 import {useStore} from '../app_context';
 import MenuButton from '../common/menu_button';
+import {useShowSheet} from '../sheets/sheet_host';
+import ExportSheet from './export_sheet';
 
 function getZoomActions(page, {settings, notices}) {
   async function saveDefaultZoom() {
@@ -39,6 +41,15 @@ function ReaderMenu({book}) {
   const navigation = useNavigation();
   const store = useStore();
   const {highlightMask} = store.reader;
+  const showSheet = useShowSheet();
+
+  async function exportBook() {
+    const archivePath = await showSheet(ExportSheet, {book: book.row});
+    if (archivePath) {
+      await store.exporter.shareArchive(archivePath);
+    }
+  }
+
   const pageActions = book.isEmpty
     ? []
     : getZoomActions(book.currentPage, store);
@@ -57,6 +68,18 @@ function ReaderMenu({book}) {
       onPress: () => highlightMask.setEnabled(!highlightMask.isEnabled),
     },
     ...pageActions,
+    {
+      title: 'Share page as text',
+      symbol: 'square.and.arrow.up',
+      isDisabled: book.isEmpty,
+      onPress: () => store.exporter.sharePage(book.currentPage.id),
+    },
+    {
+      title: 'Export book',
+      symbol: 'doc.zipper',
+      isDisabled: book.isEmpty,
+      onPress: exportBook,
+    },
     {
       title: 'Remind me…',
       symbol: 'bell',

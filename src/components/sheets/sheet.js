@@ -30,7 +30,7 @@ export default function Sheet({
   const {isDark} = useTheme();
   const styles = useStyles();
   const actionSheetRef = useRef(null);
-  const resultRef = useRef(undefined);
+  const closingRef = useRef(null);
 
   const dismissSheet = useStableCallback(() => {
     if (canDismiss()) {
@@ -43,12 +43,15 @@ export default function Sheet({
   const handleCloseRequest = useStableCallback(
     requestType => requestType !== BACK_PRESS_REQUEST && canDismiss(),
   );
-  const handleClose = useStableCallback(() => onClose(resultRef.current));
+  const handleClose = useStableCallback(() =>
+    onClose(closingRef.current?.result),
+  );
 
   useImperativeHandle(ref, () => ({
     dismiss: dismissSheet,
     close(result) {
-      resultRef.current = result;
+      // The first result stands while the sheet animates out.
+      closingRef.current ??= {result};
       actionSheetRef.current.hide();
     },
   }));

@@ -38,6 +38,14 @@ export const GENERAL_MESSAGES = {
     title: 'That’s too many items at once',
     message: `Paste up to ${maxLineCount.toLocaleString()} lines at a time.`,
   }),
+  EXPORT_EDITS_UNSAVED: () => ({
+    title: 'Your latest changes aren’t saved yet',
+    message: 'Try again once the page says “Saved”.',
+  }),
+  EXPORT_PAGE_EMPTY: () => ({
+    title: 'Nothing to share',
+    message: 'This page is empty.',
+  }),
   LINK_INVALID: () => ({
     title: 'Not a web address',
     message: 'Enter a web address, such as example.org/page.',
