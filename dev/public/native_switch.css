@@ -7,6 +7,7 @@
 
 .device-screen div:has(> input[role='switch']) > :nth-child(1) {
   height: 100%;
+  border-radius: 16px !important;
 }
 
 .device-screen div:has(> input[role='switch']) > :nth-child(2) {

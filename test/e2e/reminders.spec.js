@@ -146,6 +146,24 @@ test('the label <b>R&D</b> shows as text in the row and in the notification', as
   await expect(page.getByText('<b>R&D</b>', {exact: true})).toHaveCount(2);
 });
 
+test('a list of 1,000 reminders scrolls to its last row', async ({page}) => {
+  await launchReminders(
+    page,
+    describeReminders(...Array(999).fill({}), {
+      label: 'Last',
+      startAt: '2027-01-11T10:00',
+    }),
+  );
+  await getLabeledButton(page, 'Review').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000000);
+    await expect(getLabeledButton(page, 'Last')).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
+});
+
 test.describe('a tapped notification', () => {
   test.beforeEach(({page}) =>
     launchAtFixedTime(page, describeReminders({bookName: 'Physics'})),

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {describeReminders} from '../fixtures/reminder_descriptions';
 import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
 
@@ -7,8 +7,9 @@ async function pressControl(role, name) {
 }
 
 async function renderReminders(...reminders) {
-  await renderApp(describeReminders(...reminders));
+  const app = await renderApp(describeReminders(...reminders));
   await pressControl('button', 'Reminders');
+  return app;
 }
 
 test('the list renders no string outside Text', async () => {
@@ -44,4 +45,56 @@ test('the Delete accessibility action removes the reminder', async () => {
   );
 
   expect(await screen.findByText('No reminders yet')).toBeOnTheScreen();
+});
+
+test('with notifications denied, Open Settings opens the settings of the app', async () => {
+  const {services, store} = await renderReminders({});
+  const openSettings = jest.spyOn(services.permissions, 'openSettings');
+  services.notificationScheduler.setPermission('denied');
+  await act(() => store.handleAppStateChange('active'));
+
+  await pressControl('button', 'Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('with exact alarms denied, Open Settings opens the alarm setting', async () => {
+  const {services, store} = await renderReminders({});
+  const scheduler = services.notificationScheduler;
+  const openSettings = jest.spyOn(scheduler, 'openExactAlarmSettings');
+  scheduler.setPermission('granted');
+  scheduler.setExactAlarmsAllowed(false);
+  await act(() => store.handleAppStateChange('active'));
+
+  await pressControl('button', 'Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a picked time replaces only the time of startAt', async () => {
+  const {store} = await renderReminders({});
+  await pressControl('button', /^Review, /);
+  await pressControl('button', /^Start time, /);
+
+  await fireEventAsync(
+    screen.getByLabelText('System time picker'),
+    'change',
+    new Date(2030, 5, 1, 17, 45),
+  );
+  await pressControl('button', 'Save');
+
+  expect(store.reminders.rows).toMatchObject([{startAt: '2027-01-11T17:45'}]);
+});
+
+test('a pressed notification without a book opens Reminders', async () => {
+  const {services} = await renderApp(describeReminders({}));
+  const scheduler = services.notificationScheduler;
+
+  await act(async () =>
+    scheduler.pressNotification(scheduler.listPending()[0]),
+  );
+
+  expect(
+    await screen.findByRole('button', {name: 'New reminder'}),
+  ).toBeOnTheScreen();
 });

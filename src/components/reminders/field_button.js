@@ -21,8 +21,8 @@ export default function FieldButton({
       onPress={onPress}
       style={[
         styles.field,
-        isInvalid && styles.invalid,
         isActive && styles.active,
+        isInvalid && styles.invalid,
         style,
       ]}>
       {left}
