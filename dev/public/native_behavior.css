@@ -40,6 +40,11 @@ body,
   touch-action: pan-x pan-y !important;
 }
 
+/* A zoomable picture pans by gesture, which a browser scroll would cancel. */
+.device-screen [role='img'][style*='scale('] {
+  touch-action: none;
+}
+
 /*
  * react-native-web names a class by a hash of its rule: 1rnoaur is
  * `overflow-y: auto`, lltvgl is `overflow-x: auto`, 1udh08x is `overflow: hidden`.
