@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import {createSound} from 'react-native-nitro-sound';
 import {logError} from '../utils/app_error';
 import {readMp4Duration} from '../utils/mp4_duration';
+import {acquireAudioFocus} from './audio_focus';
 import {createFileSystem} from './file_system';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
@@ -21,6 +22,7 @@ export function createAudioRecorder() {
   const sound = createSound();
   let listeners = null;
   let progressTimer;
+  let releaseAudioFocus;
 
   // On iOS, progress events cease after an interruption, but also while a list
   // scrolls, because their timer runs in the default run loop mode. Only
@@ -62,7 +64,15 @@ export function createAudioRecorder() {
      * After `onInterruption`, `stopRecording` must still be called.
      */
     async startRecording(path, {onProgress, onInterruption}) {
-      await sound.startRecorder(path, audioSet, true);
+      if (Platform.OS === 'android') {
+        releaseAudioFocus = await acquireAudioFocus(onInterruption);
+      }
+      try {
+        await sound.startRecorder(path, audioSet, true);
+      } catch (error) {
+        await releaseAudioFocus?.();
+        throw error;
+      }
       listeners = {onProgress, onInterruption};
       restartProgressTimer();
     },
@@ -71,7 +81,11 @@ export function createAudioRecorder() {
     async stopRecording() {
       listeners = null;
       clearTimeout(progressTimer);
-      await sound.stopRecorder();
+      try {
+        await sound.stopRecorder();
+      } finally {
+        await releaseAudioFocus?.();
+      }
     },
 
     /**

@@ -209,3 +209,12 @@ test('deleting the only recording shows the empty page', async ({page}) => {
 
   await expect(page.getByText('No recordings yet')).toBeVisible();
 });
+
+test('playing a clip keeps the page zoomed', async ({page}) => {
+  await openVoicePage(page, {...ONE_CLIP, zoom: 3});
+
+  await tapButton(page, 'Play Recording 1');
+  await pollPlayback(page, 'positionMs').toBeGreaterThan(1000);
+
+  await expect(page.getByText('Recording 1')).toHaveCSS('font-size', '45px');
+});

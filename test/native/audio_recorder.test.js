@@ -1,7 +1,12 @@
-import {Platform} from 'react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 import {createSound} from 'react-native-nitro-sound';
 import {createAudioRecorder} from '../../src/native/audio_recorder';
 
+jest.mock('react-native-incall-manager', () => ({
+  requestAudioFocus: jest.fn(),
+  abandonAudioFocus: jest.fn(),
+}));
 jest.mock('react-native-nitro-sound', () => ({createSound: jest.fn()}));
 jest.mock('../../src/native/file_system', () => ({
   createFileSystem: jest.fn(),
@@ -17,9 +22,14 @@ const PROGRESS_EVENT = {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  DeviceEventEmitter.removeAllListeners('onAudioFocusChange');
+  InCallManager.requestAudioFocus.mockResolvedValue(
+    'AUDIOFOCUS_REQUEST_GRANTED',
+  );
+  InCallManager.abandonAudioFocus.mockClear();
 });
 
-async function startRecording(platformName) {
+function createRecorder(platformName) {
   jest.replaceProperty(Platform, 'OS', platformName);
   const sound = {
     setSubscriptionDuration: jest.fn(),
@@ -30,7 +40,11 @@ async function startRecording(platformName) {
     resumeRecorder: jest.fn(async () => 'Recorder resumed'),
   };
   createSound.mockReturnValue(sound);
-  const recorder = createAudioRecorder();
+  return {sound, recorder: createAudioRecorder()};
+}
+
+async function startRecording(platformName) {
+  const {sound, recorder} = createRecorder(platformName);
   const listeners = {onProgress: jest.fn(), onInterruption: jest.fn()};
   await recorder.startRecording(PATH, listeners);
   return {sound, recorder, ...listeners};
@@ -107,5 +121,53 @@ describe('on iOS', () => {
     await recorder.stopRecording();
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe('on Android', () => {
+  test.each([
+    ['AUDIOFOCUS_LOSS', 1],
+    ['AUDIOFOCUS_LOSS_TRANSIENT', 1],
+    ['AUDIOFOCUS_LOSS_TRANSIENT_CAN_DUCK', 0],
+    ['AUDIOFOCUS_GAIN', 0],
+  ])('%s reports %d interruptions', async (eventText, expectedCount) => {
+    const {onInterruption} = await startRecording('android');
+
+    DeviceEventEmitter.emit('onAudioFocusChange', {eventText});
+
+    expect(onInterruption).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test('a recording does not start while a call holds the audio focus', async () => {
+    const {sound, recorder} = createRecorder('android');
+    InCallManager.requestAudioFocus.mockResolvedValue(
+      'AUDIOFOCUS_REQUEST_FAILED',
+    );
+
+    await expect(recorder.startRecording(PATH, {})).rejects.toThrow(
+      'AUDIOFOCUS_REQUEST_FAILED',
+    );
+
+    expect(sound.startRecorder).not.toHaveBeenCalled();
+  });
+
+  test('a failed start releases the audio focus', async () => {
+    const {sound, recorder} = createRecorder('android');
+    sound.startRecorder.mockRejectedValue(new Error('start failed.'));
+
+    await expect(recorder.startRecording(PATH, {})).rejects.toThrow(
+      'start failed.',
+    );
+
+    expect(InCallManager.abandonAudioFocus).toHaveBeenCalledTimes(1);
+  });
+
+  test('stopRecording releases the audio focus', async () => {
+    const {recorder} = await startRecording('android');
+
+    await recorder.stopRecording();
+
+    expect(InCallManager.abandonAudioFocus).toHaveBeenCalledTimes(1);
+    expect(DeviceEventEmitter.listenerCount('onAudioFocusChange')).toBe(0);
   });
 });

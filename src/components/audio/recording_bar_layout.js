@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
+import {mixColors} from '../../utils/color';
 import {useStore} from '../app_context';
 import AutomaticStopBanner from './automatic_stop_banner';
 import RecordingBar from './recording_bar';
@@ -58,7 +59,11 @@ export default observer(RecordingBarLayout);
 
 const useStyles = createStylesHook(({colors}) => ({
   fill: {flex: 1},
-  running: {backgroundColor: colors.dangerSurface},
+  running: {
+    backgroundColor: colors.dangerSurface,
+    borderBottomWidth: 1,
+    borderBottomColor: mixColors(colors.dangerSurface, colors.danger, 0.25),
+  },
   stopped: {backgroundColor: colors.accentSurface},
   column: {alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH},
 }));

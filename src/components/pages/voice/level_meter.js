@@ -4,24 +4,23 @@ import {RADIUS} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/use_theme';
 import {useStore} from '../../app_context';
 
-const HEIGHT = 40;
 const MIN_BAR_HEIGHT = 3;
 const OLDEST_BAR_OPACITY = 0.25;
 
 /** The latest input levels. On a neighboring page, `isActive` is false and nothing is observed. */
-function LevelMeter({isActive}) {
+function LevelMeter({height, isActive}) {
   const {recorder} = useStore();
   const styles = useStyles();
   const levels = isActive ? recorder.progress.levels : [];
   return (
-    <View aria-hidden style={styles.meter}>
+    <View aria-hidden style={[styles.meter, {height}]}>
       {levels.map((level, index) => (
         <View
           key={index}
           style={[
             styles.bar,
             {
-              height: Math.max(MIN_BAR_HEIGHT, level * HEIGHT),
+              height: Math.max(MIN_BAR_HEIGHT, level * height),
               opacity: Math.min(1, OLDEST_BAR_OPACITY + index / levels.length),
             },
           ]}
@@ -40,7 +39,6 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     width: 250,
-    height: HEIGHT,
   },
   bar: {width: 3, borderRadius: RADIUS.pill, backgroundColor: colors.danger},
 }));

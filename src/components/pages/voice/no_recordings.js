@@ -11,7 +11,8 @@ function getDescription(isRecording, isReadOnly) {
   if (isRecording) {
     return {
       title: 'Recording',
-      message: 'Turn the page to take notes. The recording carries on.',
+      message:
+        'It carries on if you turn the page to take notes or open another book.',
     };
   }
   return {

@@ -4,14 +4,14 @@ import {createStylesHook} from '../../../theme/use_theme';
 import {mixColors} from '../../../utils/color';
 import Touchable from '../../common/touchable';
 
-export default function RecordButton({isRecording, isDisabled, onPress}) {
+export default function RecordButton({size, isRecording, isDisabled, onPress}) {
   const styles = useStyles();
   return (
     <Touchable
       label={isRecording ? 'Stop recording' : 'Record'}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.ring}>
+      style={[styles.ring, {width: size, height: size}]}>
       <View style={isRecording ? styles.stopSymbol : styles.recordSymbol} />
     </Touchable>
   );
@@ -19,8 +19,6 @@ export default function RecordButton({isRecording, isDisabled, onPress}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   ring: {
-    width: 72,
-    height: 72,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
@@ -28,15 +26,15 @@ const useStyles = createStylesHook(({colors}) => ({
     borderColor: mixColors(colors.border, colors.text, 0.12),
   },
   recordSymbol: {
-    width: 58,
-    height: 58,
+    width: '88%',
+    height: '88%',
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.dangerFill,
   },
   stopSymbol: {
-    width: 28,
-    height: 28,
-    borderRadius: 7,
+    width: '44%',
+    height: '44%',
+    borderRadius: 6,
     backgroundColor: colors.danger,
   },
 }));

@@ -72,7 +72,7 @@ function VoiceBody({page, isCurrent, isReadOnly}) {
         <RecorderPanel
           pageId={page.id}
           isCurrent={isCurrent}
-          isCompact={isCompact}
+          style={isCompact && styles.sidePanel}
         />
       )}
     </View>
@@ -84,4 +84,5 @@ export default observer(VoiceBody);
 const styles = StyleSheet.create({
   body: {flex: 1},
   compactBody: {flexDirection: 'row'},
+  sidePanel: {maxWidth: '56%', paddingVertical: 0},
 });
