@@ -2,9 +2,13 @@ import {expect, test} from './support/editor_page';
 
 const MEGABYTE = 1024 * 1024;
 
-/** Returns one paragraph whose HTML has `byteCount` bytes. */
+/** Returns HTML of `byteCount` bytes. Most are in a URL, which costs no layout. */
 function createNoteOfSize(byteCount) {
-  return `<p>${''.padEnd(byteCount - '<p></p>'.length, 'mitochondria ')}</p>`;
+  const suffix = '">link</a> text</p>';
+  return (
+    '<p><a href="https://example.org/'.padEnd(byteCount - suffix.length, 'a') +
+    suffix
+  );
 }
 
 async function getNoteByteCount(editor) {

@@ -40,6 +40,11 @@ testPastedHtml('text formats', [
 ]);
 
 testPastedHtml('blocks', [
+  [
+    'a heading does not inherit bold',
+    '<div style="font-weight:700"><h2>a</h2></div>',
+    '<h2>a</h2>',
+  ],
   ['each div is a paragraph', '<div>a</div><div>b</div>', '<p>a</p><p>b</p>'],
   [
     'text around a nested block is kept',
@@ -181,6 +186,11 @@ testPastedHtml('tables', [
 ]);
 
 testPastedHtml('highlights', [
+  [
+    'a highlight on a vivid page is marked',
+    '<span style="background:#ffc">a </span><span style="background:lime">b</span><span style="background:#ffc"> c</span>',
+    '<p>a <mark>b</mark> c</p>',
+  ],
   [
     'a yellow background becomes mark',
     'a <span style="background:yellow">b</span>',

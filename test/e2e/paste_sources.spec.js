@@ -11,6 +11,11 @@ function createWordItem(level, marker, text) {
 
 testPastedHtml('browsers', [
   [
+    'the page background on wrapped text adds no mark',
+    '<span style="background-color: #ffc; display: inline !important; float: none">a </span><b>b </b><span style="background: lime">c</span>',
+    '<p>a <b>b </b><mark>c</mark></p>',
+  ],
+  [
     'computed styles add no format',
     `<meta charset='utf-8'><span style="${COMPUTED_STYLE}">The<span>\u00a0</span></span><a href="https://example.org/cell" style="${COMPUTED_STYLE}">cell</a><span style="${COMPUTED_STYLE}"><span class="Apple-converted-space">\u00a0</span>is 10\u00a0µm</span><br class="Apple-interchange-newline">`,
     '<p>The <a href="https://example.org/cell">cell</a> is 10\u00a0µm</p>',

@@ -55,19 +55,30 @@ function findBackgrounds(body) {
   );
 }
 
-/**
- * A browser copies the page's background onto every top-level element, so no text
- * is without one. A vivid color is the page's only if several elements have it and
- * there is no other.
- */
-function findPageBackground(body, backgrounds) {
+/** Chrome and Safari wrap copied text in a span with this style and the background behind it. */
+function isBrowserTextWrapper({style}) {
+  return (
+    style.getPropertyPriority('display') === 'important' &&
+    style.cssFloat === 'none'
+  );
+}
+
+/** If all text has a background, the page's is a pale one, or else a repeated one. */
+function inferPageBackground(body, backgrounds) {
   if (!findTextNodes(body).filter(hasText).every(isOnBackground)) {
     return undefined;
   }
-  if (backgrounds.length === 1 && backgrounds[0].elements.length > 1) {
-    return backgrounds[0];
-  }
-  return backgrounds.find(({chroma}) => chroma < MIN_VIVID_CHROMA);
+  return (
+    backgrounds.find(({chroma}) => chroma < MIN_VIVID_CHROMA) ??
+    backgrounds.find(({elements}) => elements.length > 1)
+  );
+}
+
+function findPageBackground(body, backgrounds) {
+  return (
+    backgrounds.find(({elements}) => elements.some(isBrowserTextWrapper)) ??
+    inferPageBackground(body, backgrounds)
+  );
 }
 
 function isHighlightColor({chroma, brightness}) {

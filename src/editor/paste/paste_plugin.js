@@ -13,7 +13,9 @@ function getMinTextBytes(text) {
 }
 
 function getMinContentBytes(body) {
-  return body.textContent.replace(/\s+/g, '').length;
+  const characterCount = body.textContent.replace(/\s+/g, '').length;
+  const cellSeparatorCount = body.querySelectorAll('td + td').length;
+  return characterCount + cellSeparatorCount * ' |'.length;
 }
 
 /** Handles pasted and dropped content. `onRefuse` is called for content that is too large. */

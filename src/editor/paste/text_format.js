@@ -40,7 +40,12 @@ function getParagraphTag(element, inheritedTag) {
 function isBold(element, paragraphTag, isParentBold) {
   const weight = getOwnStyle(element, 'fontWeight');
   // The weight of a heading belongs to the heading, not to its text.
-  if (weight && paragraphTag === 'p') {
+  if (paragraphTag !== 'p') {
+    return element
+      .closest(`b, strong, ${HEADING_SELECTOR}`)
+      .matches('b, strong');
+  }
+  if (weight) {
     return weight.startsWith('bold') || Number(weight) >= MIN_BOLD_WEIGHT;
   }
   return isParentBold || element.matches(BOLD_SELECTOR);
