@@ -1,48 +1,62 @@
 import {MenuView} from '@react-native-menu/menu';
-import {useRef} from 'react';
-import {Platform, useColorScheme, View} from 'react-native';
+import {Platform, View} from 'react-native';
 
-const ACTIVATE_ACTIONS = [{name: 'activate'}];
-
-function toMenuAction(
-  {title, symbol, isDestructive = false, isDisabled = false, isChecked},
-  index,
-  imageColor,
+// Fabric sends a missing imageColor as 0, which is transparent.
+function getIosAppearance(
+  {symbol, isDestructive = false, isDisabled = false},
+  color,
 ) {
   return {
-    id: String(index),
-    title,
+    image: symbol,
+    imageColor: color,
     attributes: {destructive: isDestructive, disabled: isDisabled},
-    ...(isChecked !== undefined && {state: isChecked ? 'on' : 'off'}),
-    // Android would look `image` up as a drawable resource.
-    ...(Platform.OS === 'ios' && {
-      image: symbol,
-      imageColor: isDestructive ? 'red' : imageColor,
-    }),
   };
 }
 
-export default function ContextMenu({label, actions, children}) {
-  const menuRef = useRef(null);
-  const imageColor = useColorScheme() === 'dark' ? 'white' : 'black';
+// The `destructive` attribute would paint the title #FF0000, which has too little contrast.
+function getAndroidAppearance({isDisabled = false}, color) {
+  return {titleColor: color, attributes: {disabled: isDisabled}};
+}
 
-  // TalkBack sends an action, not the touch that MenuView waits for. `show` exists on Android only.
-  const talkBackProps = Platform.OS === 'android' && {
-    accessibilityActions: ACTIVATE_ACTIONS,
-    onAccessibilityAction: () => menuRef.current.show(),
+function toMenuAction(action, index, color) {
+  const {title, isChecked} = action;
+  const getAppearance =
+    Platform.OS === 'ios' ? getIosAppearance : getAndroidAppearance;
+  return {
+    id: String(index),
+    title,
+    ...getAppearance(action, color),
+    // Android draws a checkbox for any `state`.
+    ...(isChecked !== undefined && {state: isChecked ? 'on' : 'off'}),
   };
+}
 
+/** VoiceOver focuses the MenuView and TalkBack focuses its child, so both have the label. */
+export default function ContextMenu({
+  label,
+  actions,
+  textColor,
+  destructiveColor,
+  children,
+}) {
   return (
     <MenuView
-      ref={menuRef}
+      {...(Platform.OS === 'ios' && {
+        accessibilityRole: 'button',
+        accessibilityLabel: label,
+      })}
       isAnchoredToRight
       actions={actions.map((action, index) =>
-        toMenuAction(action, index, imageColor),
+        toMenuAction(
+          action,
+          index,
+          action.isDestructive ? destructiveColor : textColor,
+        ),
       )}
       onPressAction={({nativeEvent}) =>
         actions[Number(nativeEvent.event)].onPress()
       }>
-      <View accessible role="button" aria-label={label} {...talkBackProps}>
+      <View accessible role="button" aria-label={label}>
         {children}
       </View>
     </MenuView>

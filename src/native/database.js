@@ -1,5 +1,5 @@
 import {NitroSQLite, open} from 'react-native-nitro-sqlite';
-import {DATA_DIRECTORY_NAME} from './file_system';
+import {DATA_DIRECTORY_NAME} from './data_directory';
 
 // `location` is relative to the directory that the fs library calls DocumentDirectoryPath.
 const CONNECTION_OPTIONS = {
@@ -24,7 +24,8 @@ export function createDatabase() {
   let connection = null;
   return {
     async open() {
-      connection = openConnection();
+      // A second openConnection in one runtime would close the live connection.
+      connection ??= openConnection();
     },
 
     async execute(sql, parameters = []) {

@@ -9,6 +9,7 @@ const ANDROID_FOCUS_DELAY_MS = 100;
 // A URL outside this list would be handed to the system browser, not blocked.
 const ALL_ORIGINS = ['*'];
 
+// iOS asks before it loads `html`, with this URL. Android loads it without asking.
 function isInitialLoad({url}) {
   return url === 'about:blank';
 }
@@ -17,6 +18,7 @@ function isInitialLoad({url}) {
 export default function EditorWebView({ref, html, onMessage}) {
   const webViewRef = useRef(null);
   const hiddenInputRef = useRef(null);
+  const focusTimerRef = useRef(null);
   const [restartCount, setRestartCount] = useState(0);
   const source = useMemo(() => ({html}), [html]);
 
@@ -29,7 +31,8 @@ export default function EditorWebView({ref, html, onMessage}) {
       focusEditor() {
         if (Platform.OS === 'android') {
           hiddenInputRef.current.focus();
-          setTimeout(
+          clearTimeout(focusTimerRef.current);
+          focusTimerRef.current = setTimeout(
             () => webViewRef.current?.requestFocus(),
             ANDROID_FOCUS_DELAY_MS,
           );
@@ -38,8 +41,11 @@ export default function EditorWebView({ref, html, onMessage}) {
         }
       },
 
-      // React Native's Keyboard.dismiss only blurs a TextInput.
-      blurEditor: () => KeyboardController.dismiss(),
+      blurEditor() {
+        clearTimeout(focusTimerRef.current);
+        // React Native's Keyboard.dismiss only blurs a TextInput.
+        KeyboardController.dismiss();
+      },
     }),
     [],
   );
@@ -54,6 +60,9 @@ export default function EditorWebView({ref, html, onMessage}) {
         <TextInput
           ref={hiddenInputRef}
           aria-hidden
+          caretHidden
+          multiline
+          importantForAutofill="no"
           style={styles.hiddenInput}
         />
       )}
@@ -65,9 +74,12 @@ export default function EditorWebView({ref, html, onMessage}) {
         onShouldStartLoadWithRequest={isInitialLoad}
         setSupportMultipleWindows={false}
         allowsLinkPreview={false}
+        fraudulentWebsiteWarningEnabled={false}
         dataDetectorTypes={['none']}
         keyboardDisplayRequiresUserAction={false}
         hideKeyboardAccessoryView
+        // Otherwise iOS restores the status bar style of mount time whenever a window appears.
+        autoManageStatusBarEnabled={false}
         scrollEnabled={false}
         automaticallyAdjustContentInsets={false}
         setBuiltInZoomControls={false}

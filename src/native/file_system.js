@@ -3,8 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import {toByteArray} from 'react-native-quick-base64';
 import {ab2str} from 'react-native-quick-crypto';
 import {toFileUri} from '../utils/file_uris';
-
-export const DATA_DIRECTORY_NAME = 'NotebookPages';
+import {DATA_DIRECTORY_NAME} from './data_directory';
 
 async function readBytes(path, position, byteCount) {
   return toByteArray(await fs.read(path, byteCount, position, 'base64'));
@@ -43,6 +42,7 @@ export function createFileSystem() {
     /** Appends UTF-8, and creates the file when it is missing. */
     appendText: (path, text) => BlobUtil.fs.appendFile(path, text, 'utf8'),
 
+    /** `byteCount` must be positive: for 0, iOS reads to the end of the file. */
     readBytes,
 
     /** Decodes UTF-8 natively. The range must not split a character. */
