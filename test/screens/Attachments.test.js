@@ -1,4 +1,4 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {Image, Linking, Platform} from 'react-native';
 import {readStoredTitles} from '../fixtures/attachment_app';
 import {
@@ -8,6 +8,10 @@ import {
   describeMissingFile,
 } from '../fixtures/attachments';
 import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+
+afterEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
 
 async function pressButton(name) {
   await fireEventAsync.press(await screen.findByRole('button', {name}));
@@ -77,13 +81,15 @@ test('a link in a PDF is not opened unless it is a web address', async () => {
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
-test('Back closes the PDF viewer on Android, where its removal is delayed', async () => {
+test('on Android the PDF view is hidden before it is unmounted', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const pdfView = await renderPdfViewer();
-  const platformMock = jest.replaceProperty(Platform, 'OS', 'android');
-  await fireEventAsync(pdfView, 'load', 3);
-  platformMock.restore();
+  jest.useFakeTimers();
 
-  await pressButton('Back');
+  await fireEventAsync.press(screen.getByRole('button', {name: 'Back'}));
+  expect(pdfView).toBeOnTheScreen();
+  expect(pdfView).not.toBeVisible();
 
-  await waitFor(() => expect(pdfView).not.toBeOnTheScreen());
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(pdfView).not.toBeOnTheScreen();
 });

@@ -158,11 +158,15 @@ defineState('viewer_rename', async page => {
   await expect(page.getByLabel('File name')).toHaveValue('Notes.pdf');
 });
 
-defineState('viewer_pdf_password', async page => {
-  await launchViewer(page, 'PDF', LOCKED_PDF_FILE);
-  await submitPassword(page, 'calvin');
-  await expect(page.getByRole('alert')).toBeVisible();
-});
+defineState(
+  'viewer_pdf_password',
+  async page => {
+    await launchViewer(page, 'PDF', LOCKED_PDF_FILE);
+    await submitPassword(page, 'calvin');
+    await expect(page.getByRole('alert')).toBeVisible();
+  },
+  MAIN_SCREEN,
+);
 
 for (const kind of ['image', 'pdf']) {
   defineState(`viewer_${kind}_unreadable`, async page => {

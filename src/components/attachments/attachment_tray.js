@@ -57,7 +57,7 @@ function AttachmentTray({page: {attachments}, isCurrent, isReadOnly}) {
 export default observer(AttachmentTray);
 
 const useStyles = createStylesHook(({colors}) => ({
-  player: {marginRight: SPACING.xs, marginVertical: SPACING.sm},
+  player: {marginHorizontal: SPACING.xs, marginVertical: SPACING.sm},
   tray: {
     flexDirection: 'row',
     height: CHIP_HEIGHT + 2 * SPACING.md,

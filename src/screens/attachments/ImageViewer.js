@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
-import {Image, StatusBar} from 'react-native';
+import {Image} from 'react-native';
 import UnreadableFile from '../../components/attachments/unreadable_file';
 import {useFileUri} from '../../components/attachments/use_file_uri';
 import ViewerFrame from '../../components/attachments/viewer_frame';
 import ZoomableImage from '../../components/attachments/zoomable_image';
-import {ThemeProvider} from '../../theme/use_theme';
+import {useTheme} from '../../theme/use_theme';
 import {getAttachmentTitle} from '../../utils/attachments';
 import {useRouteAttachment} from './use_route_attachment';
 
@@ -41,19 +41,17 @@ function ImageContent({attachments, attachment}) {
   );
 }
 
-/** Route parameters: `{pageId, attachmentId, isReadOnly}`. It is dark in both themes. */
+/** Route parameters: `{pageId, attachmentId, isReadOnly}`. */
 function ImageViewerScreen({route: {params}}) {
   const attachmentProps = useRouteAttachment(params);
+  const {colors} = useTheme();
   return (
-    <ThemeProvider colorScheme="dark">
-      <StatusBar barStyle="light-content" />
-      <ViewerFrame
-        {...attachmentProps}
-        isReadOnly={params.isReadOnly}
-        backgroundColor="#000000">
-        <ImageContent {...attachmentProps} />
-      </ViewerFrame>
-    </ThemeProvider>
+    <ViewerFrame
+      {...attachmentProps}
+      isReadOnly={params.isReadOnly}
+      backgroundColor={colors.background}>
+      <ImageContent {...attachmentProps} />
+    </ViewerFrame>
   );
 }
 
