@@ -25,7 +25,7 @@ import {
 } from './preconditions';
 import {createSubtask} from './progress';
 
-export function getArchiveFileName(date) {
+function getArchiveFileName(date) {
   return `Notebook Pages ${lightFormat(date, 'yyyy-MM-dd HHmm')}.zip`;
 }
 

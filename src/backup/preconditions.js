@@ -1,9 +1,9 @@
 import {AppError} from '../utils/app_error';
 
-export const MAX_ENTRY_COUNT = 200000;
+const MAX_ENTRY_COUNT = 200000;
 
 // Android's free space includes blocks that only the system can use.
-export const FREE_SPACE_MARGIN_BYTES = 16 * 1024 * 1024;
+const FREE_SPACE_MARGIN_BYTES = 16 * 1024 * 1024;
 
 export function assertEntryCount(entryCount) {
   if (entryCount > MAX_ENTRY_COUNT) {

@@ -1,13 +1,16 @@
-import {configure, fireEvent, screen} from '@testing-library/react-native';
+import {act, configure, fireEvent, screen} from '@testing-library/react-native';
 import {buildArchive} from '../fixtures/backup_archives';
 import {describeFullLibrary} from '../fixtures/backup_library';
 import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
 
 configure({asyncUtilTimeout: 15000});
 
-// The handler of "Choose a backup" settles only when the preview closes, so no press is awaited.
+// The handler is not awaited: that of "Choose a backup" settles when the preview closes.
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const button = await screen.findByRole('button', {name});
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 test('a cancelled share renders its banner', async () => {

@@ -49,7 +49,7 @@ export default function RestorePreviewSheet({
           variant="detail"
           color="success"
           style={styles.verificationText}>
-          {`Backup checked · ${formatTime(createdAt)} · ${formatBytes(sizeBytes)}`}
+          {`Backup checked · ${formatBytes(sizeBytes)} · Made at ${formatTime(createdAt)}`}
         </AppText>
       </View>
       <Card>
