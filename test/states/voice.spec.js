@@ -20,6 +20,7 @@ async function openRecording(page, clips) {
 async function openPlayback(page, zoom) {
   await openVoicePage(page, {clips: CLIPS, zoom});
   await tapButton(page, 'Play Recording 1');
+  await expect(page.getByText(/^0:(?!00)\d\d \//)).toBeVisible();
   await tapButton(page, 'Forward 15 seconds');
   await expect(getButton(page, 'Pause Recording 1')).toBeVisible();
 }

@@ -5,14 +5,13 @@ import {SPACING} from '../../../theme/metrics';
 import AppText from '../../common/app_text';
 import IconBadge from '../../common/icon_badge';
 
-const MIN_HEIGHT_FOR_ICON = 190;
+const MIN_HEIGHT_FOR_ICON = 210;
 
 function getDescription(isRecording, isReadOnly) {
   if (isRecording) {
     return {
       title: 'Recording',
-      message:
-        'It carries on if you turn the page to take notes or open another book.',
+      message: 'You can take notes on other pages.',
     };
   }
   return {
@@ -53,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.xl,
   },
   title: {marginTop: SPACING.sm},
 });

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_PADDING,
     paddingVertical: SPACING.sm,
   },
-  status: {flexShrink: 1},
+  status: {flexShrink: 1, gap: 2},
   readings: {alignItems: 'center', gap: SPACING.xs},
   compactReadings: {
     flexDirection: 'row',
