@@ -89,6 +89,21 @@ test('page 700 of 1,000 drags to position 698', async ({page}) => {
   await expect(getButton(page, 'Page 698, Note 700')).toBeInViewport();
 });
 
+test('a page held at the edge stays lifted while the list scrolls several screens', async ({
+  page,
+}) => {
+  await launchAtPage700Of1000(page);
+  const draggedRow = getButton(page, 'Page 700, Note 700');
+
+  await startDrag(page, getHandle(page, 700), {x: 360, y: 835});
+
+  await expect
+    .poll(async () => parseInt(await draggedRow.textContent(), 10), {
+      timeout: 30000,
+    })
+    .toBeGreaterThan(745);
+});
+
 test('Move to page moves the page and scrolls to it', async ({page}) => {
   await launchPageList(page, describeNotes(...createNames('Note', 300)));
 

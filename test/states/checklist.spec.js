@@ -2,6 +2,7 @@ import {getButton, tapButton} from '../e2e/support/app';
 import {editItem, getCheckbox} from '../e2e/support/checklist';
 import {startDrag} from '../e2e/support/gestures';
 import {launchReader} from '../e2e/support/reader';
+import {launchRevision} from '../e2e/support/revision';
 import {expect} from '../e2e/support/test';
 import {describePages} from '../fixtures/library_descriptions';
 import {defineState} from './support/define_state';
@@ -68,4 +69,11 @@ defineState('checklist_dragging', async page => {
 defineState('checklist_zoomed', async page => {
   await openChecklist(page, {zoom: 2});
   await expect(getCheckbox(page, 'Read chapter 9')).toBeChecked();
+});
+
+defineState('checklist_read_only', async page => {
+  const pages = [{title: 'Before the exam', items: ITEMS}];
+  const books = [{name: 'Biology', isStarred: true, pages}];
+  await launchRevision(page, {categories: [{name: 'Study', books}]});
+  await expect(getCheckbox(page, 'Read chapter 9')).toBeDisabled();
 });

@@ -122,3 +122,12 @@ test('a failed movePage leaves the page in its book', async () => {
 
   expect(book.pageIds).toEqual([ids.A, ids.B]);
 });
+
+test('a running recording follows its page to the target book', async () => {
+  const {book, ids, store} = await launchReader(TWO_BOOK_LIBRARY);
+  await store.recorder.startRecording(ids.A);
+
+  await book.movePage(ids.A, ids.Physics);
+
+  expect(store.recorder.clip.bookId).toBe(ids.Physics);
+});

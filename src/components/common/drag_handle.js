@@ -9,6 +9,8 @@ export default function DragHandle({label, startDrag, moveActions}) {
       icon={Bars2Icon}
       color="textSecondary"
       label={label}
+      // The drag must begin before the finger has moved far enough to scroll.
+      delayPressIn={0}
       onPressIn={startDrag}
       {...getAccessibilityActionProps(moveActions)}
     />

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
@@ -19,7 +19,12 @@ function getRowKey(row) {
   return row.id;
 }
 
-function LiftedRow({isDragging, style, children}) {
+function LiftedRow({isDragging, style, onDragStop, children}) {
+  // A change to the rows stops a drag without calling onDragEnd.
+  useLayoutEffect(
+    () => (isDragging ? onDragStop : undefined),
+    [isDragging, onDragStop],
+  );
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [
       {scale: withTiming(isDragging ? LIFTED_SCALE : 1, {duration: 120})},
@@ -48,10 +53,17 @@ export default function SortableList({
   onMove,
   onPendingMoveChange,
   rowStyle,
+  windowSize = 5,
+  onContainerLayout,
+  onScrollOffsetChange,
   ...listProps
 }) {
   const {haptics} = useServices();
-  const [draggedIndex, setDraggedIndex] = useState(null);
+  // `{index, scrollOffset}` at the start of the running drag, or null.
+  const [dragOrigin, setDragOrigin] = useState(null);
+  const [draggedViewportCount, setDraggedViewportCount] = useState(0);
+  const viewportLengthRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
 
   const reportMove = useStableCallback((fromIndex, toIndex) => {
     if (toIndex !== fromIndex && toIndex >= 0 && toIndex < rows.length) {
@@ -59,26 +71,49 @@ export default function SortableList({
     }
   });
 
+  function handleContainerLayout(event) {
+    const {width, height} = event.layout;
+    viewportLengthRef.current = listProps.horizontal ? width : height;
+    onContainerLayout?.(event);
+  }
+
+  function handleScrollOffsetChange(scrollOffset) {
+    scrollOffsetRef.current = scrollOffset;
+    if (dragOrigin !== null) {
+      const distance = Math.abs(scrollOffset - dragOrigin.scrollOffset);
+      setDraggedViewportCount(Math.floor(distance / viewportLengthRef.current));
+    }
+    onScrollOffsetChange?.(scrollOffset);
+  }
+
   function handleDragBegin(index) {
     haptics.playTick();
-    setDraggedIndex(index);
+    setDragOrigin({index, scrollOffset: scrollOffsetRef.current});
   }
 
   function handlePlaceholderIndexChange(toIndex) {
-    if (draggedIndex !== null) {
-      onPendingMoveChange?.({fromIndex: draggedIndex, toIndex});
+    if (dragOrigin !== null) {
+      onPendingMoveChange?.({fromIndex: dragOrigin.index, toIndex});
     }
   }
 
-  function handleDragEnd({from, to}) {
-    setDraggedIndex(null);
+  const handleDragStop = useStableCallback(() => {
+    setDragOrigin(null);
+    setDraggedViewportCount(0);
     onPendingMoveChange?.(null);
+  });
+
+  function handleDragEnd({from, to}) {
+    handleDragStop();
     reportMove(from, to);
   }
 
   const renderItem = useCallback(
     ({item, getIndex, drag, isActive}) => (
-      <LiftedRow isDragging={isActive} style={rowStyle}>
+      <LiftedRow
+        isDragging={isActive}
+        style={rowStyle}
+        onDragStop={handleDragStop}>
         {renderRow({
           row: item,
           isDragging: isActive,
@@ -96,7 +131,7 @@ export default function SortableList({
         })}
       </LiftedRow>
     ),
-    [renderRow, reportMove, rowStyle],
+    [handleDragStop, renderRow, reportMove, rowStyle],
   );
 
   return (
@@ -104,7 +139,8 @@ export default function SortableList({
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.fill}
       style={styles.fill}
-      windowSize={5}
+      // The window grows as a drag scrolls the list, or it would unmount the dragged row.
+      windowSize={windowSize + 2 * draggedViewportCount}
       // Memoizes FlatList's item renderer, so that unchanged cells do not render.
       strictMode
       {...listProps}
@@ -114,7 +150,9 @@ export default function SortableList({
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       // The scroll gesture would otherwise cancel the drag.
-      enabled={draggedIndex === null}
+      enabled={dragOrigin === null}
+      onContainerLayout={handleContainerLayout}
+      onScrollOffsetChange={handleScrollOffsetChange}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={handlePlaceholderIndexChange}
       onDragEnd={handleDragEnd}

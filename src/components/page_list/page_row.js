@@ -1,11 +1,9 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {View} from 'react-native';
 import {MAX_BAR_FONT_SCALE, RADIUS, SPACING} from '../../theme/metrics';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import {createStylesHook} from '../../theme/use_theme';
 import {describePageSummary} from '../../utils/page_summaries';
-import {useStore} from '../app_context';
 import {getAccessibilityActionProps} from '../common/accessibility_actions';
 import AppText from '../common/app_text';
 import DragHandle from '../common/drag_handle';
@@ -15,6 +13,7 @@ import SwipeableRow from '../common/swipeable_row';
 import Touchable from '../common/touchable';
 import PageThumbnail, {THUMBNAIL_HEIGHT} from './page_thumbnail';
 import {usePageActions} from './use_page_actions';
+import {usePageSummary} from './use_page_summary';
 
 const DIGIT_WIDTH = 9 * MAX_BAR_FONT_SCALE;
 
@@ -54,8 +53,7 @@ function PageRow({
   onReordered,
 }) {
   const styles = useStyles();
-  const {isRecording} = useStore().recorder;
-  const summary = book.pageList.getSummary(id);
+  const summary = usePageSummary(book.pageList, id);
   const actions = usePageActions(
     book,
     {id, title: summary?.title},
@@ -64,11 +62,6 @@ function PageRow({
   const {heading, detail} = summary ? describePageSummary(summary) : {};
   const isCurrent = index === book.currentIndex;
   const pageNumber = index + 1;
-
-  // A recording can end, and so add a clip, while this list is on show.
-  useEffect(() => {
-    book.pageList.requestSummary(id);
-  }, [book, id, isRecording]);
 
   return (
     <SwipeableRow actions={actions} isEnabled={!isDragging}>

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   useSafeAreaFrame,
@@ -33,9 +33,6 @@ function PageRows({book, onOpenPage}) {
       rows.length - visibleRowCount,
     ),
   );
-
-  // Android's back button can close the list during a drag.
-  useEffect(() => () => pageList.setPendingMove(null), [pageList]);
 
   const openPage = useStableCallback(onOpenPage);
   const scrollToRow = useStableCallback(index =>

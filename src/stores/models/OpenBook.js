@@ -138,6 +138,9 @@ const OpenBook = types
         const isCommitted = yield library.commitChange(transaction =>
           pageRepository.movePage(transaction, self.id, pageId, targetBookId),
         );
+        if (isCommitted) {
+          getStores(self).recorder.handlePageMove(pageId, targetBookId);
+        }
         yield self.loadPages();
         return isCommitted;
       }),

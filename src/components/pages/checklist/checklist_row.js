@@ -14,7 +14,7 @@ import Touchable from '../../common/touchable';
 import SwipeExclusionZone from '../../reader/swipe_exclusion_zone';
 import ItemCheckbox from './item_checkbox';
 import ItemInput from './item_input';
-import {getItemTextStyle, SEPARATOR_HEIGHT} from './item_metrics';
+import {getItemTextStyle, ROW_MARGIN, SEPARATOR_HEIGHT} from './item_metrics';
 
 function ChecklistRow({
   checklist,
@@ -126,11 +126,12 @@ const useStyles = createStylesHook(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minWidth: PAGE_PADDING,
+    marginRight: -ROW_MARGIN,
   },
   separator: {
     position: 'absolute',
-    left: PAGE_PADDING,
-    right: PAGE_PADDING,
+    left: PAGE_PADDING - ROW_MARGIN,
+    right: PAGE_PADDING - ROW_MARGIN,
     bottom: 0,
     height: SEPARATOR_HEIGHT,
     backgroundColor: colors.border,

@@ -3,7 +3,7 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import {RADIUS} from '../../../theme/metrics';
 import {createStylesHook, useTheme} from '../../../theme/use_theme';
 import Touchable from '../../common/touchable';
-import {getCheckboxMetrics} from './item_metrics';
+import {getCheckboxMetrics, ROW_MARGIN} from './item_metrics';
 
 /** Without `onPress`, it only shows the state. */
 export default function ItemCheckbox({label, isChecked, textScale, onPress}) {
@@ -40,7 +40,11 @@ export default function ItemCheckbox({label, isChecked, textScale, onPress}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  target: {alignItems: 'center', justifyContent: 'center'},
+  target: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -ROW_MARGIN,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import {useSingleTap} from '../note/use_single_tap';
 import {useTextScale} from '../note/use_text_scale';
 import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
 import ChecklistRow from './checklist_row';
+import {ROW_MARGIN} from './item_metrics';
 import {useChecklistScrolling} from './use_checklist_scrolling';
 import {useRowLayouts} from './use_row_layouts';
 
@@ -81,6 +82,7 @@ function ItemList({page, isCurrent, isReadOnly}) {
       ref={listRef}
       rows={checklist.items}
       renderRow={renderRow}
+      rowStyle={styles.row}
       getItemLayout={getItemLayout}
       initialNumToRender={14}
       // A neighboring page needs only the rows that a page turn uncovers.
@@ -97,6 +99,7 @@ function ItemList({page, isCurrent, isReadOnly}) {
 export default observer(ItemList);
 
 const styles = StyleSheet.create({
+  row: {marginHorizontal: ROW_MARGIN},
   addButton: {
     justifyContent: 'flex-start',
     gap: PAGE_PADDING,
