@@ -55,7 +55,7 @@ function createMatchClauses(terms, bookId) {
     conditions.push('(instr(normalizedTitle, ?) OR instr(normalizedBody, ?))');
     parameters.push(term, term);
   }
-  // SQLite omits the LEFT JOIN when no condition reads normalizedBody.
+  // A non-aggregate query omits the LEFT JOIN unless it reads normalizedBody.
   const sql = `FROM ${candidates} LEFT JOIN search_bodies ON documentId = id
     WHERE ${conditions.join(' AND ')}`;
   return {sql, parameters};
@@ -72,10 +72,10 @@ export async function findMatchingDocumentIds(database, {terms}, bookId) {
     .map(() => '(instr(normalizedTitle, ?) > 0)')
     .join(' + ');
   const [{documentIds}] = await database.execute(
-    `SELECT json_group_array(
-       id ORDER BY ${titleTermCount} DESC, pageUpdatedAt DESC, id
-     ) AS documentIds ${sql}`,
-    [...terms, ...parameters],
+    `SELECT json_group_array(id) AS documentIds FROM (
+       SELECT id ${sql}
+       ORDER BY ${titleTermCount} DESC, pageUpdatedAt DESC, id)`,
+    [...parameters, ...terms],
   );
   return JSON.parse(documentIds);
 }

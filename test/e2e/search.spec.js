@@ -3,7 +3,7 @@ import {
   describeNumberedNotes,
   SEARCH_LIBRARY,
 } from '../fixtures/search_library';
-import {chooseMenuItem, closeSheetWith, tapButton} from './support/app';
+import {closeSheetWith, tapButton} from './support/app';
 import {
   expectPosition,
   getReadingView,
@@ -174,7 +174,7 @@ test('going back to the results shows an edit', async ({page}) => {
 test('going back to the results omits a deleted page', async ({page}) => {
   await launchSearch(page, SEARCH_LIBRARY, 'lipid');
   await getResult(page, 'Membranes').tap();
-  await chooseMenuItem(page, 'Book options', 'Delete page');
+  await tapButton(page, 'Delete page');
   await closeSheetWith(page, 'Delete page');
 
   await tapButton(page, 'Back');

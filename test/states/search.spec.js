@@ -1,9 +1,4 @@
-import {
-  callService,
-  getButton,
-  launchApp,
-  queryDatabase,
-} from '../e2e/support/app';
+import {getButton, launchApp, queryDatabase} from '../e2e/support/app';
 import {getReadingView, launchReader, openBook} from '../e2e/support/reader';
 import {
   getResult,
@@ -89,8 +84,11 @@ defineState('search_in_progress', async page => {
 defineState('search_disk_full', async page => {
   await launchSearch(page, SEARCH_LIBRARY, 'lipid');
   await expect(getResult(page, 'Membranes')).toBeVisible();
-  await queryDatabase(page, 'UPDATE pages SET title = title');
-  await callService(page, 'database', 'setDiskFull', true);
+  // One step, so that background indexing cannot run between the two.
+  await page.evaluate(async () => {
+    await window.previewDatabase.execute('UPDATE pages SET title = title');
+    window.previewServices.database.setDiskFull(true);
+  });
   await getSearchField(page).fill('mitoch');
   await expect(page.getByText('Recent changes may be missing')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import {
 import {INDEXING_DELAY_MS} from '../../src/stores/Search';
 import {parseSearchQuery} from '../../src/utils/search_query';
 import {launchApp, launchReader, relaunchApp} from '../fixtures/app';
+import {exportBackup, restoreBackup} from '../fixtures/backup';
 import {describeNotes, describePages} from '../fixtures/library_descriptions';
 import {getSnippets, getTitles, runSearch} from '../fixtures/search';
 import {
@@ -84,6 +85,34 @@ describe('after a change', () => {
     expect(getTitles(await runSearch(relaunchedApp, 'spindle'))).toEqual([
       'Mitosis',
     ]);
+  });
+
+  test.each([
+    ['text of mitosis', ['[Mitosis]']],
+    ['spindle', []],
+  ])(
+    'a restore that undoes an edit makes %j find %j',
+    async (queryText, expectedTitles) => {
+      const app = await launchIndexedReader();
+      const backup = await exportBackup(app);
+      app.page.note.replaceBlocks(['<p>Spindle</p>']);
+      await runSearch(app, 'spindle');
+
+      await restoreBackup(app, backup);
+
+      expect(getTitles(await runSearch(app, queryText))).toEqual(
+        expectedTitles,
+      );
+    },
+  );
+
+  test('an edited checklist item is found', async () => {
+    const app = await launchReader(describePages([{items: [{text: 'Milk'}]}]));
+    await app.store.search.indexStalePages();
+
+    app.page.checklist.updateItem(app.ids.Milk, {text: 'Bread'});
+
+    expect(getSnippets(await runSearch(app, 'bread'))).toEqual(['[Bread]']);
   });
 
   test('VACUUM keeps each document with its page', async () => {

@@ -7,6 +7,10 @@ function createStaleTrigger(name, event, pageIds) {
 }
 
 function createContentTriggers(table, searchedColumns) {
+  const columns = ['pageId', ...searchedColumns];
+  const hasChanged = columns
+    .map(column => `OLD.${column} IS NOT NEW.${column}`)
+    .join(' OR ');
   return [
     createStaleTrigger(
       `${table}_search_insertion`,
@@ -15,7 +19,7 @@ function createContentTriggers(table, searchedColumns) {
     ),
     createStaleTrigger(
       `${table}_search_update`,
-      `UPDATE OF pageId, ${searchedColumns} ON ${table}`,
+      `UPDATE OF ${columns.join(', ')} ON ${table} WHEN ${hasChanged}`,
       'OLD.pageId, NEW.pageId',
     ),
     createStaleTrigger(
@@ -67,7 +71,7 @@ export const SEARCH_SCHEMA = [
     'NEW.id',
   ),
   createStaleTrigger('pages_search_deletion', 'DELETE ON pages', 'OLD.id'),
-  ...createContentTriggers('note_contents', 'plainText'),
-  ...createContentTriggers('checklist_items', 'text'),
-  ...createContentTriggers('attachments', 'title, url'),
+  ...createContentTriggers('note_contents', ['plainText']),
+  ...createContentTriggers('checklist_items', ['text']),
+  ...createContentTriggers('attachments', ['title', 'url']),
 ];
