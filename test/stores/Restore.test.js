@@ -18,6 +18,7 @@ import {
 import {describeFullLibrary} from '../fixtures/backup_library';
 import {getStoredNotes} from '../fixtures/editor';
 import {describeNotes} from '../fixtures/library_descriptions';
+import {getSnippets, runSearch} from '../fixtures/search';
 
 describe('the preview', () => {
   test('has the date and the counts, and changes nothing', async () => {
@@ -96,6 +97,16 @@ describe('replaceAll', () => {
       1.5,
       BACKUP_TIME,
     ]);
+  });
+
+  test('replaces what a search finds', async () => {
+    const app = await launchApp(describeFullLibrary());
+    await app.store.search.indexStalePages();
+
+    await restoreBackup(app, buildArchive());
+
+    expect(getSnippets(await runSearch(app, 'cafe'))).toEqual(['[Café] 🧬']);
+    expect(getSnippets(await runSearch(app, 'lock'))).toEqual([]);
   });
 
   test('reschedules reminders', async () => {
