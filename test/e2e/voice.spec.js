@@ -218,3 +218,22 @@ test('playing a clip keeps the page zoomed', async ({page}) => {
 
   await expect(page.getByText('Recording 1')).toHaveCSS('font-size', '45px');
 });
+
+test('the recording bar does not discard the text in an editor sheet', async ({
+  page,
+}) => {
+  await openVoicePage(page);
+  await startRecording(page);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'New category');
+  const nameField = page.getByRole('dialog').getByRole('textbox');
+  await nameField.fill('Work');
+
+  // In a browser the sheet's backdrop extends over the bar, so a tap cannot reach it.
+  await getButton(page, 'Go to the recording').press('Enter');
+
+  await expect(
+    page.getByText('Save or cancel your changes first.'),
+  ).toBeVisible();
+  await expect(nameField).toHaveValue('Work');
+});

@@ -18,14 +18,24 @@ import RecordingTimer from './recording_timer';
 
 /** The timer and Stop of a recording whose page is not on screen. */
 export default function RecordingBar({clip: {bookId, pageId}}) {
-  const {recorder} = useStore();
+  const {notices, recorder} = useStore();
   const navigation = useNavigation();
   const styles = useStyles();
+
+  function openRecordingPage() {
+    // Only editor sheets set `presentation`, and navigating would discard their text.
+    if (navigation.getCurrentOptions()?.presentation) {
+      notices.showNotice({message: 'Save or cancel your changes first.'});
+    } else {
+      openReader(navigation, {bookId, pageId});
+    }
+  }
+
   return (
     <View role="toolbar" aria-label="Recording" style={styles.bar}>
       <Touchable
         label="Go to the recording"
-        onPress={() => openReader(navigation, {bookId, pageId})}
+        onPress={openRecordingPage}
         style={styles.status}>
         <View style={styles.indicator} />
         <AppText
