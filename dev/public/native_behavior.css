@@ -48,11 +48,13 @@ body,
 /*
  * react-native-web names a class by a hash of its rule: 1rnoaur is
  * `overflow-y: auto`, lltvgl is `overflow-x: auto`, 1udh08x is `overflow: hidden`.
+ * 19z077z with eqz5dr is a vertical scroller that a drag has disabled.
  *
  * A scroller claims only its own axis, and is not an offset parent, so that
  * measureLayout ignores its scroll offset as it does on a phone.
  */
-.device-screen div[class*='1rnoaur'] {
+.device-screen div[class*='1rnoaur'],
+.device-screen div[class*='19z077z'][class*='eqz5dr'] {
   position: static;
   transform: none;
   touch-action: pan-y !important;
@@ -65,6 +67,7 @@ body,
 /* A clipped view cannot be scrolled by focusing something inside it. */
 .device-screen div[class*='1udh08x'] {
   overflow: clip;
+  min-width: 0;
 }
 
 /* Without an :active rule, Chromium moves a touch on a slider to a nearby button. */

@@ -7,10 +7,8 @@ const DARK_THEME = {isDark: true, colors: DARK_COLORS};
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-/** Follows the system appearance unless `colorScheme` is given. */
-export function ThemeProvider({colorScheme, children}) {
-  const systemColorScheme = useColorScheme();
-  const isDark = (colorScheme ?? systemColorScheme) === 'dark';
+export function ThemeProvider({children}) {
+  const isDark = useColorScheme() === 'dark';
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       {children}

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
-import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE} from '../../theme/metrics';
+import {
+  HEADER_HEIGHT,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+} from '../../theme/metrics';
 import AppText from '../common/app_text';
 import IconButton from '../common/icon_button';
 
@@ -23,9 +27,11 @@ export default function ScreenHeader({
   left = <BackButton />,
   right,
 }) {
+  // Equal widths keep the title centered.
+  const sideWidth = right ? styles.twoButtonsWide : styles.oneButtonWide;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{left}</View>
+      <View style={[styles.side, sideWidth]}>{left}</View>
       <View style={styles.titles}>
         <AppText
           variant="row"
@@ -46,7 +52,7 @@ export default function ScreenHeader({
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.rightSide]}>{right}</View>
+      <View style={[styles.side, sideWidth, styles.rightSide]}>{right}</View>
     </View>
   );
 }
@@ -58,8 +64,9 @@ const styles = StyleSheet.create({
     height: HEADER_HEIGHT,
     paddingHorizontal: 6,
   },
-  // Equal widths keep the title centered. A side fits two icon buttons.
-  side: {width: 88, flexDirection: 'row', alignItems: 'center'},
+  side: {flexDirection: 'row', alignItems: 'center'},
+  oneButtonWide: {width: MIN_TOUCH_SIZE},
+  twoButtonsWide: {width: 2 * MIN_TOUCH_SIZE},
   rightSide: {justifyContent: 'flex-end'},
   titles: {flex: 1},
 });

@@ -14,8 +14,8 @@ const Note = types
   .actions(self => {
     const {database} = getEnv(self);
 
-    // The current text as top-level blocks. Stored HTML counts as one block until
-    // the editor's first change replaces all of them.
+    // The current HTML in blocks: one for each paragraph and each container tag.
+    // Stored HTML is one block until the editor's first change replaces it.
     let blocks = null;
 
     function writeNote(transaction) {
