@@ -51,10 +51,16 @@ export default function WeekdayPicker({weekdays, onChange}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  group: {flexDirection: 'row', maxWidth: 400, marginHorizontal: -3},
+  group: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    maxWidth: 400,
+    marginHorizontal: -3,
+  },
   target: {
     flex: 1,
     justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 3,
   },
