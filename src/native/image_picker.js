@@ -1,7 +1,9 @@
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {AppError} from '../utils/app_error';
+import {AppError, logError} from '../utils/app_error';
 import {toFilePath} from '../utils/file_uris';
+
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 function getPickerOptions() {
   return {
@@ -39,11 +41,34 @@ function readResponse({assets = [], errorCode, errorMessage}) {
  * Both methods resolve with an array of `{path, name, mimeType}`, empty after a
  * cancellation. `name` may be null. `path` is a temporary file that the caller owns.
  */
-export function createImagePicker() {
+export function createImagePicker(fileSystem) {
+  async function listAndroidCopies() {
+    const names = await fileSystem.listDirectory(fileSystem.cacheDirectory);
+    return names
+      .filter(name => name.startsWith(ANDROID_COPY_PREFIX))
+      .map(name => `${fileSystem.cacheDirectory}/${name}`);
+  }
+
+  // On Android the library copies each picture twice, and reports only one copy.
+  async function removeAndroidCopies(retainedPaths) {
+    for (const path of await listAndroidCopies()) {
+      if (!retainedPaths.includes(path)) {
+        await fileSystem.remove(path);
+      }
+    }
+  }
+
   return {
     async pickImages() {
       const options = {...getPickerOptions(), selectionLimit: 0};
-      return readResponse(await launchImageLibrary(options));
+      // The import of an earlier pick may still need these.
+      const earlierPaths = await listAndroidCopies();
+      const images = readResponse(await launchImageLibrary(options));
+      await removeAndroidCopies([
+        ...earlierPaths,
+        ...images.map(({path}) => path),
+      ]).catch(logError);
+      return images;
     },
 
     /** Request the camera permission first: the library does not. */

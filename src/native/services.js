@@ -27,7 +27,7 @@ export function createNativeServices() {
     fileSystem,
     haptics: createHaptics(),
     hasher: createHasher(fileSystem),
-    imagePicker: createImagePicker(),
+    imagePicker: createImagePicker(fileSystem),
     notificationScheduler: createNotificationScheduler(),
     permissions: createPermissions(),
     settingsStorage: createSettingsStorage(),
