@@ -61,6 +61,7 @@ export default function EditorWebView({ref, html, onMessage}) {
           ref={hiddenInputRef}
           aria-hidden
           caretHidden
+          disableFullscreenUI
           multiline
           importantForAutofill="no"
           style={styles.hiddenInput}
