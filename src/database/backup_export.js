@@ -14,6 +14,14 @@ function getJsonValueSql(column) {
   return ARRAY_COLUMNS.includes(column) ? `json(${column})` : column;
 }
 
+/** Returns the SQL expression for the current row as an element of data.json. */
+export function getJsonObjectSql(columns) {
+  const fields = columns.map(
+    column => `'${column}', ${getJsonValueSql(column)}`,
+  );
+  return `json_object(${fields.join(', ')})`;
+}
+
 // octet_length reads the record header only, never the text itself.
 function getFieldSizeSql(column) {
   return `${column.length + FIELD_PUNCTUATION.length} + coalesce(octet_length(${column}), 0)`;
@@ -78,11 +86,8 @@ export async function readBatchJson(
   {collection, firstRowId, lastRowId},
 ) {
   const {table, columns} = COLLECTIONS[collection];
-  const fields = columns.map(
-    column => `'${column}', ${getJsonValueSql(column)}`,
-  );
   const [{json}] = await transaction.execute(
-    `SELECT group_concat(json_object(${fields.join(', ')}), ?) AS json
+    `SELECT group_concat(${getJsonObjectSql(columns)}, ?) AS json
      FROM ${table} WHERE rowid BETWEEN ? AND ?`,
     [',\n', firstRowId, lastRowId],
   );
