@@ -16,6 +16,7 @@ import {useServices, useStore} from '../app_context';
 import FormSection from '../common/form_section';
 import {FieldError} from '../common/text_field';
 import {useStableCallback} from '../common/use_stable_callback';
+import {DragExclusionZone} from '../sheets/sheet_scroll_view';
 import FieldButton from './field_button';
 
 const PICKER_MODES = {
@@ -69,15 +70,17 @@ export default function StartSection({startAt, nowMs, errorMessage, onChange}) {
         {isInvalid && <FieldError message={errorMessage} />}
       </View>
       {pickerMode !== null && (
-        <DateTimePicker
-          key={pickerMode}
-          mode={pickerMode}
-          value={PICKER_MODES[pickerMode].getPart(startAt)}
-          accentColor={colors.accentText}
-          onChange={handlePickerChange}
-          onClose={closePicker}
-          onError={handlePickerError}
-        />
+        <DragExclusionZone>
+          <DateTimePicker
+            key={pickerMode}
+            mode={pickerMode}
+            value={PICKER_MODES[pickerMode].getPart(startAt)}
+            accentColor={colors.accentText}
+            onChange={handlePickerChange}
+            onClose={closePicker}
+            onError={handlePickerError}
+          />
+        </DragExclusionZone>
       )}
     </FormSection>
   );

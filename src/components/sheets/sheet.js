@@ -1,9 +1,10 @@
 import {useEffect, useImperativeHandle, useRef} from 'react';
 import {BackHandler, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '../../theme/metrics';
 import {createStylesHook, useTheme} from '../../theme/use_theme';
 import {useStableCallback} from '../common/use_stable_callback';
+import SheetScrollView from './sheet_scroll_view';
 
 const MAX_SHEET_WIDTH = 560;
 // CloseRequestType.BACK_PRESS, which react-native-actions-sheet does not export.
@@ -88,11 +89,11 @@ export default function Sheet({
         style={styles.dialog}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <SheetScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           children
         )}
