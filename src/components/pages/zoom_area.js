@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useLayoutEffect, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -12,6 +12,8 @@ import {MAX_ZOOM, MIN_ZOOM} from '../../utils/zoom';
 
 export const DOUBLE_TAP_DELAY_MS = 250;
 const DOUBLE_TAP_MAX_DISTANCE = 24;
+// Android recognizes a pinch after 24 dp, but a list takes the touch after 8 dp.
+const SHOULD_PINCH_ON_SECOND_TOUCH = Platform.OS === 'android';
 
 /**
  * A pinch scales `children` as a transform, then sets `page.zoom`, at which they
@@ -27,6 +29,11 @@ function ZoomArea({page, children}) {
 
   const gesture = useMemo(() => {
     const pinch = Gesture.Pinch()
+      .onTouchesDown(({numberOfTouches}, stateManager) => {
+        if (SHOULD_PINCH_ON_SECOND_TOUCH && numberOfTouches === 2) {
+          stateManager.activate();
+        }
+      })
       .onUpdate(({scale}) => {
         pinchScale.value = clamp(zoom * scale, MIN_ZOOM, MAX_ZOOM) / zoom;
       })
