@@ -5,8 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../theme/metrics';
 
 /**
- * The last child of a screen: as tall as the bottom inset or the keyboard, so
- * the content above it rides on the keyboard. It ignores a sheet's keyboard.
+ * The last child of a screen or a sheet: as tall as the bottom inset or the
+ * keyboard. It ignores the keyboard while another route is focused.
  */
 export default function KeyboardSpacer() {
   const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.sm);

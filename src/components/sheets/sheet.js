@@ -4,6 +4,7 @@ import ActionSheet from 'react-native-actions-sheet';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '../../theme/metrics';
 import {createStylesHook, useTheme} from '../../theme/use_theme';
 import {useStableCallback} from '../common/use_stable_callback';
+import KeyboardSpacer from '../keyboard/keyboard_spacer';
 import SheetScrollView from './sheet_scroll_view';
 
 const MAX_SHEET_WIDTH = 560;
@@ -75,6 +76,10 @@ export default function Sheet({
       isModal={false}
       gestureEnabled
       disableElevation
+      // KeyboardSpacer replaces both. ActionSheet misses a keyboard that is
+      // already open, and does not move when the keyboard changes height.
+      keyboardHandlerEnabled={false}
+      useBottomSafeAreaPadding={false}
       defaultOverlayOpacity={isDark ? 0.6 : 0.4}
       backdropProps={BACKDROP_PROPS}
       containerStyle={styles.container}
@@ -98,6 +103,7 @@ export default function Sheet({
           children
         )}
       </View>
+      <KeyboardSpacer />
     </ActionSheet>
   );
 }
