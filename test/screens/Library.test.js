@@ -1,4 +1,5 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {describeBooks, describeNotes} from '../fixtures/library_descriptions';
 import {renderApp} from '../fixtures/rendering';
 
@@ -36,4 +37,17 @@ test('pressing a book shows its first page in the reader', async () => {
   );
 
   expect(await screen.findByText('Text of Mitosis')).toBeOnTheScreen();
+});
+
+test('a field error is announced to the screen reader', async () => {
+  await renderApp(describeBooks({Study: []}));
+  await fireEventAsync.press(
+    screen.getByRole('button', {name: 'New category'}),
+  );
+
+  await fireEventAsync.press(await screen.findByRole('button', {name: 'Save'}));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter a name.',
+  );
 });

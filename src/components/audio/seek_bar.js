@@ -41,7 +41,9 @@ export default function SeekBar({
   return (
     <SwipeExclusionZone style={styles.zone}>
       <Slider
-        aria-label={label}
+        // Slider does not translate aria-* props for its native view.
+        accessibilityLabel={label}
+        accessibilityValue={{text: formatDuration(positionMs)}}
         aria-valuetext={formatDuration(positionMs)}
         disabled={stepMs === 0}
         tapToSeek

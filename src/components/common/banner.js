@@ -6,6 +6,7 @@ import {createStylesHook, useTheme} from '../../theme/use_theme';
 import AppText from './app_text';
 import Button from './button';
 import IconButton from './icon_button';
+import {useAnnouncement} from './use_announcement';
 
 const ICON_COLORS = {
   notice: 'accentText',
@@ -25,11 +26,9 @@ export default function Banner({
 }) {
   const {colors} = useTheme();
   const styles = useStyles();
+  useAnnouncement(tone === 'notice' ? null : `${title}. ${message}`);
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, styles[tone], style]}>
+    <View role="alert" style={[styles.banner, styles[tone], style]}>
       <View>
         <Icon size={ICON_SIZE} color={colors[ICON_COLORS[tone]]} />
       </View>

@@ -5,6 +5,7 @@ import {createStylesHook} from '../../theme/use_theme';
 import {getNameLength} from '../../utils/names';
 import AppText from './app_text';
 import AppTextInput from './app_text_input';
+import {useAnnouncement} from './use_announcement';
 
 /**
  * A single-line field with its error below it. `lengthLimit` shows a counter but
@@ -52,13 +53,9 @@ export default function TextField({
 
 export function FieldError({message}) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
-    <AppText
-      role="alert"
-      aria-live="polite"
-      variant="caption"
-      color="danger"
-      style={styles.error}>
+    <AppText role="alert" variant="caption" color="danger" style={styles.error}>
       {message}
     </AppText>
   );

@@ -55,7 +55,7 @@ export default function ResultList({
       renderItem={renderResult}
       ListHeaderComponent={
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="captionStrong"
           color="textSecondary"
           style={styles.summary}>

@@ -88,7 +88,8 @@ export default function Sheet({
       onClose={handleClose}>
       <View
         role="dialog"
-        aria-modal
+        // View ignores aria-modal on a phone.
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={dismissSheet}
         style={styles.dialog}>

@@ -81,7 +81,10 @@ export default function ReminderEditorScreen({route: {params}}) {
           onChange={bookId => updateDraft({bookId})}
         />
       )}
-      <AppText variant="caption" color="textSecondary" aria-live="polite">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        accessibilityLiveRegion="polite">
         {formatOccurrencePreview(form.rule, nowMs)}
       </AppText>
     </EditorSheet>

@@ -42,6 +42,8 @@ const ParagraphText = observer(function ParagraphText({
     'aria-label': getMaskedParagraphLabel(maskedHtml),
     accessibilityActions: REVEAL_ACTIONS,
     onAccessibilityAction: () => revealPassage(hiddenKeys[0]),
+    // VoiceOver's double tap does not run the `activate` action.
+    onAccessibilityTap: () => revealPassage(hiddenKeys[0]),
   };
 
   return (
