@@ -1,4 +1,4 @@
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import {createStylesHook, useTheme} from '../../theme/use_theme';
 
@@ -11,7 +11,8 @@ export default function AppTextInput({label, style, ...inputProps}) {
       aria-label={label}
       placeholder={label}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android would paint this opaque behind the text. Its theme has the accent.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       disableFullscreenUI
       {...inputProps}
       style={[styles.input, style]}
