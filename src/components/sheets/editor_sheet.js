@@ -75,7 +75,7 @@ export default function EditorSheet({
           label="Cancel"
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={() => sheetRef.current.dismiss()}
-          style={styles.headerButton}
+          style={styles.cancelButton}
         />
       }
       right={
@@ -84,7 +84,7 @@ export default function EditorSheet({
           label={saveLabel}
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={submitForm}
-          style={styles.headerButton}
+          style={styles.saveButton}
         />
       }
     />
@@ -110,6 +110,7 @@ export default function EditorSheet({
 }
 
 const styles = StyleSheet.create({
-  headerButton: {marginHorizontal: 10},
+  cancelButton: {marginLeft: 10},
+  saveButton: {marginRight: 10},
   fields: {gap: SPACING.lg},
 });
