@@ -17,7 +17,7 @@ const Autosave = types
   .model('Autosave')
   .volatile(() => ({
     editsByKey: observable.map({}, {deep: false}),
-    hasFailed: false,
+    failedPageIds: [],
   }))
   .views(self => ({
     hasPendingEdits(pageId) {
@@ -29,33 +29,44 @@ const Autosave = types
       if (!self.hasPendingEdits(pageId)) {
         return 'saved';
       }
-      return self.hasFailed ? 'failed' : 'saving';
+      return self.failedPageIds.includes(pageId) ? 'failed' : 'saving';
     },
   }))
   .actions(self => {
     const {database} = getEnv(self);
     const flushMutex = new Mutex();
-    let timer = null;
+    let saveTimer = null;
+    let retryTimer = null;
+    let isFailureReported = false;
 
-    // The oldest unsaved edit starts the timer, and later edits do not restart
-    // it: a debounce would never fire during continuous typing.
-    function startTimer(delayMs) {
-      timer ??= setTimeout(self.flushEdits, delayMs);
-    }
-
-    function stopTimer() {
-      clearTimeout(timer);
-      timer = null;
+    function stopTimers() {
+      clearTimeout(saveTimer);
+      clearTimeout(retryTimer);
+      saveTimer = null;
+      retryTimer = null;
     }
 
     // The queue is read inside the transaction, so edits that were discarded
     // while it waited for the database are not written.
-    async function writeEdits(transaction) {
-      const edits = [...self.editsByKey.values()];
+    async function writePageEdits(transaction, pageId) {
+      const edits = [...self.editsByKey.values()].filter(
+        edit => edit.pageId === pageId,
+      );
       for (const edit of edits) {
         await edit.write(transaction);
       }
       return edits;
+    }
+
+    function handleFailure(error) {
+      const {notices} = getStores(self);
+      logError(error);
+      // A notice with an action, such as Undo, stays. A retry reports the failure.
+      if (!isFailureReported && !notices.current?.action) {
+        notices.showNotice(describeSaveError(error));
+        isFailureReported = true;
+      }
+      retryTimer ??= setTimeout(self.flushEdits, RETRY_DELAY_MS);
     }
 
     return {
@@ -66,43 +77,52 @@ const Autosave = types
        */
       queueEdit(edit) {
         self.editsByKey.set(edit.key, edit);
-        startTimer(AUTOSAVE_DELAY_MS);
+        // The oldest unsaved edit starts the timer, and later edits do not restart
+        // it: a debounce would never fire during continuous typing.
+        saveTimer ??= setTimeout(self.flushEdits, AUTOSAVE_DELAY_MS);
       },
 
       /** Commits the queue now. Resolves with whether that succeeded. */
       flushEdits() {
-        stopTimer();
+        stopTimers();
         return flushMutex.runExclusive(self.commitEdits);
       },
 
+      /** Each page has its own transaction, so one that fails does not block the others. */
       commitEdits: flow(function* () {
-        if (self.editsByKey.size === 0) {
-          return true;
-        }
-        try {
-          const committedEdits = yield database.runTransaction(writeEdits);
-          committedEdits
-            .filter(edit => self.editsByKey.get(edit.key) === edit)
-            .forEach(edit => self.editsByKey.delete(edit.key));
-          self.hasFailed = false;
-        } catch (error) {
-          logError(error);
-          if (!self.hasFailed) {
-            getStores(self).notices.showNotice(describeSaveError(error));
+        const pageIds = new Set(
+          [...self.editsByKey.values()].map(edit => edit.pageId),
+        );
+        const failedPageIds = [];
+        for (const pageId of pageIds) {
+          try {
+            const committedEdits = yield database.runTransaction(transaction =>
+              writePageEdits(transaction, pageId),
+            );
+            committedEdits
+              .filter(edit => self.editsByKey.get(edit.key) === edit)
+              .forEach(edit => self.editsByKey.delete(edit.key));
+          } catch (error) {
+            failedPageIds.push(pageId);
+            handleFailure(error);
           }
-          self.hasFailed = true;
-          startTimer(RETRY_DELAY_MS);
         }
-        return !self.hasFailed;
+        self.failedPageIds = failedPageIds;
+        const isCommitted = failedPageIds.length === 0;
+        if (isCommitted) {
+          isFailureReported = false;
+        }
+        return isCommitted;
       }),
 
       discardEdits() {
-        stopTimer();
+        stopTimers();
         self.editsByKey.clear();
-        self.hasFailed = false;
+        self.failedPageIds = [];
+        isFailureReported = false;
       },
 
-      beforeDestroy: stopTimer,
+      beforeDestroy: stopTimers,
     };
   });
 
