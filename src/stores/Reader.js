@@ -20,7 +20,7 @@ const Reader = types
       }
       yield Promise.all([
         self.book.loadPages(pageId),
-        settings.updateSettings({lastReadBookId: bookId}),
+        settings.updateReadingPosition({lastReadBookId: bookId}),
       ]);
     }),
 

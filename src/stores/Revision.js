@@ -82,7 +82,7 @@ const Revision = types
         self.currentIndex = clampNumber(index, 0, self.steps.length - 1);
         const {bookId, pageId} = self.currentStep;
         self.currentPage = pageId === null ? null : openPages.getPage(pageId);
-        return settings.updateSettings({
+        return settings.updateReadingPosition({
           revisionPosition: self.isFinished ? null : {bookId, pageId},
         });
       },

@@ -24,9 +24,8 @@ const Settings = types
     const writeMutex = new Mutex();
 
     function writeSettings() {
-      return settingsStorage.setItem(
-        STORAGE_KEY,
-        JSON.stringify(getSnapshot(self)),
+      return writeMutex.runExclusive(() =>
+        settingsStorage.setItem(STORAGE_KEY, JSON.stringify(getSnapshot(self))),
       );
     }
 
@@ -43,7 +42,13 @@ const Settings = types
 
       updateSettings(changes) {
         Object.assign(self, changes);
-        return runOperation(self, () => writeMutex.runExclusive(writeSettings));
+        return runOperation(self, writeSettings);
+      },
+
+      /** Only logs a failed write, so that reading on a full disk shows no error. */
+      updateReadingPosition(changes) {
+        Object.assign(self, changes);
+        return writeSettings().catch(logError);
       },
     };
   });
