@@ -61,6 +61,8 @@ const Backup = CancellableTask.named('Backup')
     async function writeArchive(task) {
       const {autosave, player, recorder, settings} = getStores(self);
       await recorder.stopRecording();
+      // An unfinished clip would be backed up with a duration of 0.
+      await recorder.recoverUnfinishedClips();
       await player.stopPlayback();
       if (!(await autosave.flushEdits())) {
         throw new AppError('BACKUP_UNSAVED_EDITS', 'flushEdits failed');

@@ -12,6 +12,22 @@ const Notices = types
       self.current = notice;
     },
 
+    /**
+     * `undoChange` resolves with whether it succeeded, and shows its own error.
+     * That notice gets the action, which holds the only copy of what was removed.
+     */
+    showUndoNotice(message, undoChange) {
+      async function runUndo() {
+        if (!(await undoChange())) {
+          self.showNotice({
+            ...self.current,
+            action: {label: 'Try again', onPress: runUndo},
+          });
+        }
+      }
+      self.current = {message, action: {label: 'Undo', onPress: runUndo}};
+    },
+
     showError(error) {
       logError(error);
       self.current = describeError(error);

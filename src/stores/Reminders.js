@@ -203,16 +203,19 @@ const Reminders = types
 
       async deleteReminder(reminderId) {
         const reminder = self.getReminder(reminderId);
+        if (reminder === undefined) {
+          return false;
+        }
         const isCommitted = await self.commitChange(
           transaction =>
             reminderRepository.deleteReminder(transaction, reminderId),
           self.rows.filter(row => row !== reminder),
         );
         if (isCommitted) {
-          getStores(self).notices.showNotice({
-            message: `Deleted “${reminder.label}”`,
-            action: {label: 'Undo', onPress: () => undoDeletion(reminder)},
-          });
+          getStores(self).notices.showUndoNotice(
+            `Deleted “${reminder.label}”`,
+            () => undoDeletion(reminder),
+          );
         }
         return isCommitted;
       },

@@ -156,10 +156,9 @@ const AttachmentList = types
         const link = self.getRow(attachmentId);
         const index = self.rows.indexOf(link);
         if (link && (await commitDeletion(attachmentId))) {
-          getStores(self).notices.showNotice({
-            message: 'Link removed',
-            action: {label: 'Undo', onPress: () => restoreLink(link, index)},
-          });
+          getStores(self).notices.showUndoNotice('Link removed', () =>
+            restoreLink(link, index),
+          );
         }
       },
 

@@ -59,10 +59,11 @@ const Checklist = types
       );
     }
 
+    /** This Undo cannot fail: autosave retries its write. */
     function offerUndo(message, undoChange) {
-      notices.showNotice({
-        message,
-        action: {label: 'Undo', onPress: undoChange},
+      notices.showUndoNotice(message, async () => {
+        await undoChange();
+        return true;
       });
     }
 
@@ -135,7 +136,11 @@ const Checklist = types
         const itemIds = new Set(
           self.items.filter(item => item.done).map(item => item.id),
         );
-        offerUndo('All items unticked', () => self.setItemsDone(itemIds, true));
+        if (itemIds.size > 0) {
+          offerUndo('All items unticked', () =>
+            self.setItemsDone(itemIds, true),
+          );
+        }
         return self.setItemsDone(itemIds, false);
       },
 

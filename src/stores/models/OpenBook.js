@@ -35,6 +35,7 @@ const OpenBook = types
   .actions(self => {
     const {database} = getEnv(self);
     const {autosave, library, openPages, search, settings} = getStores(self);
+    let isAddingPage = false;
 
     function savePosition() {
       const {id, currentIndex} = self;
@@ -87,6 +88,10 @@ const OpenBook = types
 
       /** Inserts a page after the current one and shows it. A note or a checklist opens for typing. */
       addPage: flow(function* (type) {
+        if (isAddingPage) {
+          return false;
+        }
+        isAddingPage = true;
         const row = {
           id: createId(),
           bookId: self.id,
@@ -107,6 +112,7 @@ const OpenBook = types
             page.checklist.editor.appendItem();
           }
         }
+        isAddingPage = false;
         return isCommitted;
       }),
 
@@ -123,11 +129,14 @@ const OpenBook = types
         if (fromIndex === -1) {
           return false;
         }
-        self.setPageIds(moveItem(self.pageIds, fromIndex, toIndex));
+        const reorderedPageIds = moveItem(self.pageIds, fromIndex, toIndex);
+        self.setPageIds(reorderedPageIds);
         const isCommitted = yield commitTransaction(self, transaction =>
           pageRepository.reorderPage(transaction, self.id, pageId, toIndex),
         );
-        if (!isCommitted) {
+        // A load that was already running has replaced the new order with the old one.
+        const isStale = self.pageIds !== reorderedPageIds;
+        if (!isCommitted || isStale) {
           yield self.loadPages();
         }
         return isCommitted;
