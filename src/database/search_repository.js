@@ -1,6 +1,7 @@
 import {
   createLeadingSnippet,
   createMatchSnippet,
+  LEADING_LENGTH,
   markMatches,
   TRAILING_LENGTH,
 } from '../utils/search_snippets';
@@ -11,8 +12,9 @@ import {PAGE_BODY, readDocumentSources} from './search_index';
 const MIN_PHRASE_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 32;
 
-/** Exceeds a snippet's context, so that a snippet never ends where the excerpt was cut. */
-const EXCERPT_MARGIN = TRAILING_LENGTH + 20;
+// These exceed a snippet's context, so that it never reaches where the excerpt was cut.
+const LEADING_MARGIN = LEADING_LENGTH + 20;
+const TRAILING_MARGIN = TRAILING_LENGTH + 20;
 
 /** Returns the FTS5 phrases for `terms`, and the terms that need a scan of the text. */
 function planTermLookups(terms) {
@@ -90,7 +92,8 @@ async function readExcerptRows(database, documentIds, {targets}) {
     `WITH matches AS MATERIALIZED (
        SELECT requested.key AS resultIndex, documentId, pageId,
          coalesce(${positions.join(', ')}, 0) AS matchPosition,
-         lengthDifference + ${EXCERPT_MARGIN} AS margin
+         lengthDifference + ${LEADING_MARGIN} AS leadingMargin,
+         lengthDifference + ${TRAILING_MARGIN} AS trailingMargin
        FROM json_each(?) AS requested
        CROSS JOIN search_documents ON search_documents.id = requested.value
        CROSS JOIN search_bodies ON documentId = search_documents.id)
@@ -98,7 +101,8 @@ async function readExcerptRows(database, documentIds, {targets}) {
        'documentId', documentId, 'pageId', pages.id, 'bookId', bookId,
        'type', type, 'title', coalesce(title, ''), 'sortIndex', sortIndex,
        'hasBodyMatch', matchPosition > 0,
-       'excerpt', substr(${PAGE_BODY}, max(matchPosition - margin, 1), 2 * margin + ?)
+       'excerpt', substr(${PAGE_BODY}, max(matchPosition - leadingMargin, 1),
+         leadingMargin + ? + trailingMargin)
      ) ORDER BY resultIndex) AS rows
      FROM matches CROSS JOIN pages ON pages.id = matches.pageId`,
     [...targets, JSON.stringify(documentIds), targets[0].length],

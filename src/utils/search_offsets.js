@@ -50,7 +50,11 @@ function findSourceOffset(text, normalizedOffset) {
 /** Maps a range of `normalizeSearchText(text)` to whole graphemes of `text`. */
 export function findSourceRange(text, {start, end}) {
   // The character after the range could be a combining mark.
-  if (isPlainAscii(text.slice(0, end + 1))) {
+  const keepsOffsets =
+    isPlainAscii(text.slice(start, end + 1)) &&
+    normalizeSearchText(text.slice(0, start)).length === start &&
+    end <= text.length;
+  if (keepsOffsets) {
     return {start, end};
   }
   return {

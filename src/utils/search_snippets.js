@@ -4,7 +4,7 @@ import {findTargetRange} from './search_query';
 
 // Little text precedes the match, so that it falls within a row's two lines.
 // Scripts without spaces have characters about twice as wide.
-const LEADING_LENGTH = 34;
+export const LEADING_LENGTH = 34;
 const UNSPACED_LEADING_LENGTH = 16;
 export const TRAILING_LENGTH = 100;
 
