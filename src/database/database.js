@@ -17,6 +17,16 @@ async function executeTransaction(adapter, runStatements) {
   }
 }
 
+/** In WAL mode, a power loss can undo such a commit, but only as a whole. */
+async function executeUnsyncedTransaction(adapter, runStatements) {
+  await adapter.execute('PRAGMA synchronous = NORMAL');
+  try {
+    return await executeTransaction(adapter, runStatements);
+  } finally {
+    await adapter.execute('PRAGMA synchronous = FULL');
+  }
+}
+
 async function readSchemaVersion(adapter) {
   const [{user_version: version}] = await adapter.execute(
     'PRAGMA user_version',
@@ -80,11 +90,14 @@ function createDatabase(adapter, fileSystem) {
 
     /**
      * `runStatements` must use only its `transaction` argument: awaiting this
-     * database from inside it deadlocks.
+     * database from inside it deadlocks. `isDurable: false` skips the commit's
+     * fsync, and is only for derived data that the app rebuilds by itself.
      */
-    runTransaction(runStatements) {
+    runTransaction(runStatements, {isDurable = true} = {}) {
       return mutex.runExclusive(() =>
-        executeTransaction(adapter, runStatements),
+        isDurable
+          ? executeTransaction(adapter, runStatements)
+          : executeUnsyncedTransaction(adapter, runStatements),
       );
     },
   };

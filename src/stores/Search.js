@@ -59,7 +59,8 @@ const Search = types
       return batchMutex.runExclusive(async () => {
         const hasBatch = isAlive(self) && (await hasStaleDocuments(database));
         if (hasBatch) {
-          await database.runTransaction(indexStaleBatch);
+          // If a power loss undoes this commit, its pages are stale again.
+          await database.runTransaction(indexStaleBatch, {isDurable: false});
         }
         return hasBatch;
       });

@@ -1,6 +1,13 @@
 import {launchApp, relaunchApp} from '../fixtures/app';
 import {describeBooks, describeNotes} from '../fixtures/library_descriptions';
 
+const SYNCHRONOUS_NORMAL = {synchronous: 1};
+const SYNCHRONOUS_FULL = {synchronous: 2};
+
+function readSynchronousMode(database) {
+  return database.execute('PRAGMA synchronous');
+}
+
 async function deleteBooksThenFail(transaction) {
   await transaction.execute('DELETE FROM books');
   throw new Error('first error');
@@ -27,6 +34,33 @@ test('a concurrent read does not see the rows of a transaction that fails', asyn
 
   expect(read.value).toEqual([{name: 'A'}]);
 });
+
+test.each([
+  [undefined, SYNCHRONOUS_FULL],
+  [{isDurable: false}, SYNCHRONOUS_NORMAL],
+])('a transaction with options %j runs with %j', async (options, expected) => {
+  const {database} = await launchApp();
+
+  const rows = await database.runTransaction(readSynchronousMode, options);
+
+  expect(rows).toEqual([expected]);
+});
+
+test.each([
+  ['commits', readSynchronousMode],
+  ['fails', deleteBooksThenFail],
+])(
+  'durability returns after a non-durable transaction %s',
+  async (_, runStatements) => {
+    const {database} = await launchApp();
+
+    await Promise.allSettled([
+      database.runTransaction(runStatements, {isDurable: false}),
+    ]);
+
+    expect(await readSynchronousMode(database)).toEqual([SYNCHRONOUS_FULL]);
+  },
+);
 
 test('a database newer than the app is refused and left untouched', async () => {
   const app = await launchApp();
