@@ -7,7 +7,7 @@ body,
   margin: 0;
   overflow: hidden;
   overscroll-behavior: none;
-  touch-action: pan-x pan-y;
+  touch-action: pan-y;
   font-family: Roboto, sans-serif;
 }
 

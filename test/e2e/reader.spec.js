@@ -149,3 +149,23 @@ test('a long note scrolls to its last paragraph', async ({page}) => {
     await expect(page.getByText('Line 500')).toBeInViewport({timeout: 500});
   }).toPass();
 });
+
+test('a swipe outside the scrolling part of a page turns it', async ({
+  page,
+}) => {
+  await launchReader(page, describePages([{clips: []}, {html: ''}]));
+
+  await swipeBy(page, page.getByText('Tap to record'), {x: -170});
+
+  await expectPosition(page, 'Page 2 of 2');
+});
+
+test('the menu opens a new reminder that is linked to the book', async ({
+  page,
+}) => {
+  await launchReader(page, describeNotes('First'));
+
+  await chooseMenuItem(page, 'Book options', 'Remind me…');
+
+  await expect(getButton(page, 'Linked book, Biology')).toBeVisible();
+});

@@ -3,8 +3,9 @@ import {ScrollView, View} from 'react-native';
 import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 import ArrowUturnRightIcon from 'react-native-heroicons/outline/ArrowUturnRightIcon';
 import ListBulletIcon from 'react-native-heroicons/outline/ListBulletIcon';
-import {RADIUS, SPACING} from '../../theme/metrics';
+import {MAX_BAR_FONT_SCALE, RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
+import Button from '../common/button';
 import IconButton from '../common/icon_button';
 import {
   BoldIcon,
@@ -42,17 +43,40 @@ function EditorToolbar({editor}) {
     activeCommands.includes('bulletList') ||
     activeCommands.includes('orderedList');
 
-  function renderButton({commandName, label, icon}) {
+  function getCommandProps({commandName, label, icon}) {
     const isActive = activeCommands.includes(commandName);
+    return {
+      isActive,
+      icon,
+      label: isActive ? `${label}, on` : label,
+      isDisabled: disabledCommands.includes(commandName),
+      onPress: () => editor.runCommand(commandName),
+    };
+  }
+
+  function renderFormatButton(button) {
+    const {isActive, ...commandProps} = getCommandProps(button);
     return (
       <IconButton
-        key={commandName}
-        icon={icon}
-        label={isActive ? `${label}, on` : label}
+        key={button.commandName}
+        {...commandProps}
         color={isActive ? 'accentText' : 'text'}
-        isDisabled={disabledCommands.includes(commandName)}
-        onPress={() => editor.runCommand(commandName)}
         style={isActive && styles.activeButton}
+      />
+    );
+  }
+
+  function renderListButton(button) {
+    const {isActive, ...commandProps} = getCommandProps(button);
+    return (
+      <Button
+        key={button.commandName}
+        {...commandProps}
+        title={button.label}
+        variant={isActive ? 'text' : 'secondaryText'}
+        textVariant="captionStrong"
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        style={[styles.listButton, isActive && styles.activeButton]}
       />
     );
   }
@@ -60,7 +84,7 @@ function EditorToolbar({editor}) {
   return (
     <View role="toolbar" aria-label="Formatting" style={styles.toolbar}>
       {isInList && (
-        <View style={styles.listRow}>{LIST_BUTTONS.map(renderButton)}</View>
+        <View style={styles.listRow}>{LIST_BUTTONS.map(renderListButton)}</View>
       )}
       <ScrollView
         horizontal
@@ -68,7 +92,7 @@ function EditorToolbar({editor}) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.formatRow}>
-        {FORMAT_BUTTONS.map(renderButton)}
+        {FORMAT_BUTTONS.map(renderFormatButton)}
       </ScrollView>
     </View>
   );
@@ -86,12 +110,11 @@ const useStyles = createStylesHook(({colors}) => ({
   },
   listRow: {
     flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: 2,
     padding: 3,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  listButton: {flexGrow: 1, flexShrink: 1},
   formatRow: {flexGrow: 1, justifyContent: 'space-between', padding: 3},
   activeButton: {
     borderRadius: RADIUS.card,
