@@ -1,21 +1,28 @@
 import {listPageIds} from '../../src/database/page_repository';
 import {launchReader} from '../fixtures/app';
 import {
+  chooseBackup,
   exportBackup,
   interceptStatements,
+  listOtherFiles,
   readLibrary,
   restoreBackup,
 } from '../fixtures/backup';
 import {describePages} from '../fixtures/library_descriptions';
 import {getStoredClips, launchRecording} from '../fixtures/voice';
-import {AUTOSAVE_COMMANDS, launchWritableLibrary} from './write_commands';
+import {
+  AUTOSAVE_COMMANDS,
+  launchWritableLibrary,
+  TRANSACTION_COMMANDS,
+} from './write_commands';
 
 /** Resolves with the result of `runCommand`, which starts at the next statement containing `sqlPart`. */
 function runAtStatement(app, sqlPart, runCommand) {
   return new Promise(resolve => {
-    const spy = interceptStatements(app, sql => {
-      if (sql.includes(sqlPart)) {
-        spy.mockRestore();
+    let hasStarted = false;
+    interceptStatements(app, sql => {
+      if (!hasStarted && sql.includes(sqlPart)) {
+        hasStarted = true;
         resolve(runCommand(app));
       }
     });
@@ -85,6 +92,53 @@ test('a page dropped while the pages reload shows at its stored index', async ()
     ids.Enzymes,
   ]);
   expect(book.pageIds).toEqual([ids.Tasks, ids.Enzymes]);
+});
+
+describe.each(['defer_foreign_keys', 'COMMIT'])(
+  'at the %s statement of a restore',
+  sqlPart => {
+    test.each([
+      ['a late note edit', AUTOSAVE_COMMANDS.replaceBlocks],
+      ['a tick', AUTOSAVE_COMMANDS.toggleItem],
+      ['an import', TRANSACTION_COMMANDS.addDocument],
+      ['a link removal', TRANSACTION_COMMANDS.deleteLink],
+    ])('%s leaves the restored library unchanged', async (name, runCommand) => {
+      const app = await launchWritableLibrary();
+      const expectedLibrary = await readLibrary(app);
+      await chooseBackup(app, await exportBackup(app));
+
+      await Promise.all([
+        runAtStatement(app, sqlPart, runCommand),
+        app.store.restore.replaceAll(),
+      ]);
+      await app.store.autosave.flushEdits();
+
+      expect(app.store.restore.error).toBeNull();
+      expect(await readLibrary(app)).toEqual(expectedLibrary);
+      expect(await listOtherFiles(app)).toEqual([
+        app.store.backup.archive.fileName,
+      ]);
+    });
+  },
+);
+
+test('an import that finishes during a restore leaves no row without its file', async () => {
+  const app = await launchWritableLibrary();
+  const expectedLibrary = await readLibrary(app);
+  await chooseBackup(app, await exportBackup(app));
+  let restorePromise;
+  jest
+    .spyOn(app.services.fileSystem, 'getFileSize')
+    .mockImplementationOnce(() => {
+      restorePromise = app.store.restore.replaceAll();
+      return runAtStatement(app, 'defer_foreign_keys', () => 'pdf'.length);
+    });
+
+  await TRANSACTION_COMMANDS.addDocument(app);
+  await restorePromise;
+
+  expect(app.store.restore.error).toBeNull();
+  expect(await readLibrary(app)).toEqual(expectedLibrary);
 });
 
 test('an edit during a backup is stored after it', async () => {
