@@ -7,7 +7,8 @@ import ControlPanel from './control_panel';
 
 const MIN_FRAMED_WINDOW = {width: 760, height: 560};
 const PHONE_SIZE = {width: 390, height: 844};
-const PHONE_INSETS = {top: 47, bottom: 30, left: 0, right: 0};
+const PORTRAIT_INSETS = {top: 47, bottom: 30, left: 0, right: 0};
+const LANDSCAPE_INSETS = {top: 0, bottom: 21, left: 47, right: 47};
 const NO_INSETS = {top: 0, bottom: 0, left: 0, right: 0};
 const FRAME_MARGIN = 40;
 
@@ -30,19 +31,21 @@ export default function PreviewFrame({services, children}) {
         height: Math.min(PHONE_SIZE.height, windowSize.height - FRAME_MARGIN),
       }
     : {width: windowSize.width, height: windowSize.height};
+  const isLandscape = size.width > size.height;
+  const phoneInsets = isLandscape ? LANDSCAPE_INSETS : PORTRAIT_INSETS;
 
   return (
     <div className={isFramed ? 'preview framed' : 'preview'}>
       <main className="device-screen" style={size}>
         <SafeAreaFrameContext value={{x: 0, y: 0, ...size}}>
           <SafeAreaInsetsContext
-            value={hasSystemBars ? PHONE_INSETS : NO_INSETS}>
+            value={hasSystemBars ? phoneInsets : NO_INSETS}>
             {children}
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>
         {hasSystemBars && (
           <div aria-hidden>
-            <div className="status-bar">9:41</div>
+            {!isLandscape && <div className="status-bar">9:41</div>}
             <div className="home-indicator" />
           </div>
         )}

@@ -2,8 +2,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/metrics';
 import AppText from './app_text';
 import IconBadge from './icon_badge';
+import {useIsCompactHeight} from './use_is_compact_height';
 
-/** Fills its parent. Pass `icon` or `illustration`; `children` are the actions. */
+/** Fills its parent. Pass `icon` or `illustration`, which landscape omits; `children` are the actions. */
 export default function EmptyState({
   icon,
   illustration,
@@ -11,13 +12,18 @@ export default function EmptyState({
   message,
   children,
 }) {
+  const isCompactHeight = useIsCompactHeight();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContent}>
       <View style={styles.column}>
-        {illustration ?? <IconBadge icon={icon} size={80} />}
+        {!isCompactHeight && (
+          <View style={styles.picture}>
+            {illustration ?? <IconBadge icon={icon} size={80} />}
+          </View>
+        )}
         <AppText variant="title" role="heading" isCentered style={styles.title}>
           {title}
         </AppText>
@@ -38,7 +44,8 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   column: {width: '100%', maxWidth: 340, alignItems: 'center'},
-  title: {marginTop: SPACING.lg, marginBottom: SPACING.sm},
+  picture: {marginBottom: SPACING.lg},
+  title: {marginBottom: SPACING.sm},
   actions: {
     alignSelf: 'stretch',
     alignItems: 'center',

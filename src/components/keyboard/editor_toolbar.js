@@ -7,6 +7,7 @@ import {MAX_BAR_FONT_SCALE, RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import Button from '../common/button';
 import IconButton from '../common/icon_button';
+import {useIsCompactHeight} from '../common/use_is_compact_height';
 import {
   BoldIcon,
   HeadingIcon,
@@ -35,9 +36,10 @@ const LIST_BUTTONS = [
   {commandName: 'orderedList', label: 'Numbered list', icon: NumberedListIcon},
 ];
 
-/** The formatting buttons, with a second row while the caret is in a list. */
+/** The formatting buttons, with more while the caret is in a list. */
 function EditorToolbar({editor}) {
   const styles = useStyles();
+  const isSingleRow = useIsCompactHeight();
   const {activeCommands, disabledCommands} = editor.toolbarState;
   const isInList =
     activeCommands.includes('bulletList') ||
@@ -83,7 +85,7 @@ function EditorToolbar({editor}) {
 
   return (
     <View role="toolbar" aria-label="Formatting" style={styles.toolbar}>
-      {isInList && (
+      {isInList && !isSingleRow && (
         <View style={styles.listRow}>{LIST_BUTTONS.map(renderListButton)}</View>
       )}
       <ScrollView
@@ -93,6 +95,7 @@ function EditorToolbar({editor}) {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.formatRow}>
         {FORMAT_BUTTONS.map(renderFormatButton)}
+        {isInList && isSingleRow && LIST_BUTTONS.map(renderFormatButton)}
       </ScrollView>
     </View>
   );

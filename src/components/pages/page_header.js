@@ -10,6 +10,7 @@ import {TEXT_VARIANTS} from '../../theme/typography';
 import {formatRelativeDateTime} from '../../utils/date_formatting';
 import AppText from '../common/app_text';
 import AppTextInput from '../common/app_text_input';
+import {useIsCompactHeight} from '../common/use_is_compact_height';
 
 const STATUS_LABELS = {
   saved: 'Saved',
@@ -18,14 +19,14 @@ const STATUS_LABELS = {
 };
 const MAX_TITLE_LINES = 3;
 
-const SaveStatus = observer(function SaveStatus({page}) {
+const SaveStatus = observer(function SaveStatus({page, style}) {
   const hasFailed = page.saveStatus === 'failed';
   return (
     <AppText
       variant="caption"
       color="textSecondary"
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={styles.status}>
+      style={style}>
       {formatRelativeDateTime(new Date(page.updatedAt))} ·{' '}
       <AppText
         variant={hasFailed ? 'captionStrong' : 'caption'}
@@ -37,6 +38,8 @@ const SaveStatus = observer(function SaveStatus({page}) {
 });
 
 function PageHeader({page, isReadOnly, onEditNote}) {
+  const isSingleRow = useIsCompactHeight();
+
   if (isReadOnly) {
     return (
       <View style={styles.header}>
@@ -55,7 +58,7 @@ function PageHeader({page, isReadOnly, onEditNote}) {
   }
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isSingleRow && styles.singleRow]}>
       <AppTextInput
         label="Page title"
         placeholder="Title"
@@ -69,9 +72,9 @@ function PageHeader({page, isReadOnly, onEditNote}) {
         onSubmitEditing={
           page.type === 'note' ? () => onEditNote(page) : undefined
         }
-        style={styles.titleInput}
+        style={[styles.titleInput, isSingleRow && styles.inlineTitleInput]}
       />
-      <SaveStatus page={page} />
+      <SaveStatus page={page} style={!isSingleRow && styles.stackedStatus} />
     </View>
   );
 }
@@ -89,7 +92,14 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
-  status: {
+  singleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingTop: 0,
+  },
+  inlineTitleInput: {flex: 1, maxHeight: MIN_TOUCH_SIZE},
+  stackedStatus: {
     marginTop: -SPACING.sm,
     marginBottom: SPACING.xs,
     pointerEvents: 'none',

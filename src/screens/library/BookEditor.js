@@ -5,6 +5,7 @@ import BookCover from '../../components/common/book_cover';
 import ChipGroup from '../../components/common/chip_group';
 import FormSection from '../../components/common/form_section';
 import TextField from '../../components/common/text_field';
+import {useIsCompactHeight} from '../../components/common/use_is_compact_height';
 import {useTextField} from '../../components/common/use_text_field';
 import ColorPicker from '../../components/library/color_picker';
 import {useLibraryDeletion} from '../../components/library/use_library_deletion';
@@ -15,6 +16,7 @@ import {MAX_NAME_LENGTH, parseName} from '../../utils/names';
 export default function BookEditorScreen({route}) {
   const {library} = useStore();
   const {requestBookDeletion} = useLibraryDeletion();
+  const isCompactHeight = useIsCompactHeight();
   const editorRef = useRef(null);
   const [book] = useState(
     () =>
@@ -53,12 +55,14 @@ export default function BookEditorScreen({route}) {
       onSave={saveBook}
       deleteLabel="Delete book"
       onDelete={isNew ? undefined : () => requestBookDeletion(book)}>
-      <BookCover
-        name={nameField.text}
-        color={color}
-        width={80}
-        style={styles.cover}
-      />
+      {!isCompactHeight && (
+        <BookCover
+          name={nameField.text}
+          color={color}
+          width={80}
+          style={styles.cover}
+        />
+      )}
       <TextField
         {...nameField.props}
         label="Book name"
