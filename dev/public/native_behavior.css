@@ -40,6 +40,12 @@ body,
   touch-action: pan-x pan-y !important;
 }
 
+/* A page turns by gesture, which a sideways browser scroll would cancel. */
+.device-screen [style*='perspective('],
+.device-screen textarea {
+  touch-action: pan-y;
+}
+
 /* A zoomable picture pans by gesture, which a browser scroll would cancel. */
 .device-screen [role='img'][style*='scale('] {
   touch-action: none;

@@ -7,7 +7,7 @@ import {
   queryDatabase,
   tapButton,
 } from './support/app';
-import {swipeBy} from './support/gestures';
+import {getCenter, swipeBy} from './support/gestures';
 import {
   expectPosition,
   getPageNumberField,
@@ -35,6 +35,23 @@ test('a swipe to the right turns back', async ({page}) => {
   await swipeBy(page, getReadingView(page), {x: 170});
 
   await expectPosition(page, 'Page 1 of 2');
+});
+
+test('a quick swipe over checklist items turns the page', async ({page}) => {
+  await launchReader(page, describePages([{items: [{text: 'A'}]}, {html: ''}]));
+  const {y} = await getCenter(getButton(page, 'Edit A'));
+
+  await swipeBy(page, {x: 300, y}, {x: -280});
+
+  await expectPosition(page, 'Page 2 of 2');
+});
+
+test('a swipe beside the record button turns the page', async ({page}) => {
+  await launchReader(page, describePages([{clips: []}, {html: ''}]));
+
+  await swipeBy(page, page.getByText('Tap to record'), {x: -170});
+
+  await expectPosition(page, 'Page 2 of 2');
 });
 
 test('the page number field jumps to the typed page', async ({page}) => {

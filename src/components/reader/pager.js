@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo} from 'react';
+import {useLayoutEffect, useMemo, useRef} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {
@@ -12,6 +12,7 @@ import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {useStableCallback} from '../common/use_stable_callback';
 import PagerItem from './pager_item';
 import {SwipeExclusionContext} from './swipe_exclusion_zone';
+import {SwipeGestureContext} from './swipe_gesture_context';
 
 // With Reduce Motion, PagerItem draws a plain slide, so the timing still runs.
 const TURN_TIMING = {
@@ -38,6 +39,7 @@ export default function Pager({
   renderItem,
   onIndexChange,
 }) {
+  const swipeGestureRef = useRef(null);
   const width = useSharedValue(0);
   const isSwipeExcluded = useSharedValue(false);
   // A fractional index: 2.4 means that the item at index 2 is 40% turned.
@@ -65,6 +67,7 @@ export default function Pager({
   const swipeGesture = useMemo(
     () =>
       Gesture.Pan()
+        .withRef(swipeGestureRef)
         .enabled(isEnabled)
         .maxPointers(1)
         .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
@@ -133,7 +136,9 @@ export default function Pager({
               isCurrent={index === currentIndex}
               position={position}
               width={width}>
-              {renderItem(itemKeys[index], index === currentIndex, index)}
+              <SwipeGestureContext value={swipeGestureRef}>
+                {renderItem(itemKeys[index], index === currentIndex, index)}
+              </SwipeGestureContext>
             </PagerItem>
           ))}
         </View>

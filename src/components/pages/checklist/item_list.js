@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useCallback, useState} from 'react';
+import {useCallback, useContext, useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import {PAGE_PADDING, SPACING} from '../../../theme/metrics';
@@ -7,6 +7,7 @@ import {MIN_ZOOM} from '../../../utils/zoom';
 import Button from '../../common/button';
 import SortableList from '../../common/sortable_list';
 import {useStableCallback} from '../../common/use_stable_callback';
+import {SwipeGestureContext} from '../../reader/swipe_gesture_context';
 import {useSingleTap} from '../note/use_single_tap';
 import {useTextScale} from '../note/use_text_scale';
 import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
@@ -19,6 +20,7 @@ function ItemList({page, isCurrent, isReadOnly}) {
   const {checklist} = page;
   const textScale = useTextScale(page.zoom);
   const singleTap = useSingleTap();
+  const swipeGestureRef = useContext(SwipeGestureContext);
   const windowWidth = useWindowDimensions().width;
   const [viewport, setViewport] = useState({width: windowWidth, height: 0});
   const {getItemLayout, setRowHeight} = useRowLayouts(
@@ -87,6 +89,7 @@ function ItemList({page, isCurrent, isReadOnly}) {
       initialNumToRender={14}
       // A neighboring page needs only the rows that a page turn uncovers.
       windowSize={isCurrent ? 5 : 1}
+      simultaneousHandlers={swipeGestureRef}
       ListFooterComponent={isReadOnly ? null : addButton}
       onMove={({row, toIndex}) => checklist.moveItem(row.id, toIndex)}
       onContainerLayout={({layout}) => setViewport(layout)}
