@@ -31,6 +31,33 @@ window.addEventListener('contextmenu', event => {
   }
 });
 
+// A swipe cancels a press on a phone, whereas a mouse drag ends with a click.
+const MAX_CLICK_DISTANCE = 14;
+let pressOrigin = {x: 0, y: 0};
+
+window.addEventListener(
+  'mousedown',
+  ({x, y}) => {
+    pressOrigin = {x, y};
+  },
+  {capture: true},
+);
+
+window.addEventListener(
+  'click',
+  event => {
+    const isPointerClick = event.detail > 0;
+    const distance = Math.hypot(
+      event.x - pressOrigin.x,
+      event.y - pressOrigin.y,
+    );
+    if (isPointerClick && distance > MAX_CLICK_DISTANCE) {
+      event.stopPropagation();
+    }
+  },
+  {capture: true},
+);
+
 // On a phone, a press on a control leaves the focus in a text input of the same list.
 window.addEventListener('mousedown', event => {
   const control = event.target.closest('button, [role=checkbox]');

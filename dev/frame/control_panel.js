@@ -40,7 +40,7 @@ export default function ControlPanel({services}) {
       <h1>Notebook Pages</h1>
       <p>
         A browser preview of the phone app. Drag with the mouse to swipe, and
-        hold to reorder.
+        hold to reorder. Hold Shift to scroll sideways.
       </p>
       <h2>Data</h2>
       <button onClick={() => resetDevice('?library=sample')}>
