@@ -80,10 +80,12 @@ const Revision = types
       goToIndex(index) {
         const {openPages, settings} = getStores(self);
         self.currentIndex = clampNumber(index, 0, self.steps.length - 1);
-        const {bookId, pageId} = self.currentStep;
+        const {bookId, pageId, pageIndex} = self.currentStep;
         self.currentPage = pageId === null ? null : openPages.getPage(pageId);
         return settings.updateReadingPosition({
-          revisionPosition: self.isFinished ? null : {bookId, pageId},
+          revisionPosition: self.isFinished
+            ? null
+            : {bookId, pageId, pageIndex},
         });
       },
 

@@ -26,17 +26,26 @@ export function buildRevisionSteps(books) {
 }
 
 /**
- * Returns the index of the step at `position`. If that page is no longer
- * included, it is the next step of the same book, and failing that, 0.
+ * Returns the index of the first step at or after `position`, which is
+ * `{bookId, pageId, pageIndex}`, or 0 if there is none. `pageIndex` applies only
+ * when `pageId` has left its book.
  */
 export function findResumeIndex(steps, books, position) {
-  const book = books.find(({bookId}) => bookId === position?.bookId);
-  if (book === undefined) {
+  const bookIds = books.map(book => book.bookId);
+  const queueIndex = bookIds.indexOf(position?.bookId);
+  if (queueIndex === -1) {
     return 0;
   }
-  const pageIndex = [...book.pageIds, null].indexOf(position.pageId);
-  const stepIndex = steps.findIndex(
-    step => step.bookId === book.bookId && step.pageIndex >= pageIndex,
+  const {pageIds} = books[queueIndex];
+  const foundIndex = [...pageIds, null].indexOf(position.pageId);
+  const pageIndex =
+    foundIndex === -1
+      ? Math.min(position.pageIndex, pageIds.length)
+      : foundIndex;
+  const stepIndex = steps.findIndex(step =>
+    step.bookId === position.bookId
+      ? step.pageIndex >= pageIndex
+      : bookIds.indexOf(step.bookId) > queueIndex,
   );
   return Math.max(stepIndex, 0);
 }

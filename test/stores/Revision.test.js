@@ -53,6 +53,17 @@ test('revision starts from the first page when its book has left the queue', asy
   expect(revision.currentPage.id).toBe(ids.Verbs);
 });
 
+test('revision resumes at the next page when its page has been deleted', async () => {
+  const {revision, store, ids} = await launchRevision();
+  await revision.goToIndex(1);
+  await store.reader.openBook(ids.Biology);
+  await store.reader.book.deletePage(ids.Tissues);
+
+  await revision.loadSteps();
+
+  expect(revision.currentPage.id).toBe(ids.Organs);
+});
+
 test('skipBook goes to the first page of the next book', async () => {
   const {revision, ids} = await launchRevision();
 
