@@ -13,6 +13,8 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(phoneConfig, {
+  // Metro adds projectRoot only in loadConfig, which the preview does not call.
+  watchFolders: [phoneConfig.projectRoot],
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
