@@ -178,6 +178,16 @@ test.describe('a tapped notification', () => {
     await expect(getReadingView(page)).toHaveText('Text of Physics');
   });
 
+  test('closes a confirmation about the replaced book', async ({page}) => {
+    await openBook(page, 'Biology');
+    await tapButton(page, 'Delete page');
+    await fireNextNotification(page);
+
+    await tapButton(page, 'Notification: Review');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('opens its book from the background', async ({page}) => {
     await waitForPendingNotification(page);
     await setAppState(page, 'background');

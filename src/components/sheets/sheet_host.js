@@ -1,5 +1,7 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {useRoute} from '@react-navigation/native';
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {useStableCallback} from '../common/use_stable_callback';
 
 const ShowSheetContext = createContext(null);
 
@@ -13,6 +15,7 @@ export function useShowSheet() {
 
 /** Presents one choice or confirmation sheet at a time above `children`. */
 export default function SheetHost({children}) {
+  const {params} = useRoute();
   const [sheet, setSheet] = useState(null);
 
   const showSheet = useCallback((Component, props) => {
@@ -20,10 +23,15 @@ export default function SheetHost({children}) {
     return new Promise(resolve => setSheet({Component, props, resolve}));
   }, []);
 
-  function handleClose(result) {
+  const handleClose = useStableCallback(result => {
     setSheet(null);
-    sheet.resolve(result);
-  }
+    sheet?.resolve(result);
+  });
+
+  // A notification can replace the reader's book while a sheet refers to the previous one.
+  useEffect(() => {
+    handleClose();
+  }, [handleClose, params]);
 
   return (
     <ShowSheetContext value={showSheet}>
