@@ -26,6 +26,9 @@ export function createDatabase() {
     async open() {
       // A second openConnection in one runtime would close the live connection.
       connection ??= openConnection();
+      // Keeps the write-ahead log's index in memory. Otherwise the first read
+      // must grow the -shm file, so the notes would not open on a full disk.
+      await connection.executeAsync('PRAGMA locking_mode = EXCLUSIVE');
     },
 
     async execute(sql, parameters = []) {

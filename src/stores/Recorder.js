@@ -6,6 +6,7 @@ import {AppError, logError} from '../utils/app_error';
 import {formatCount} from '../utils/formatting';
 import {
   getDurationLimitMs,
+  isReserveDepleted,
   MAX_CLIP_DURATION_MS,
   MIN_CLIP_DURATION_MS,
   MINUTE_MS,
@@ -18,6 +19,8 @@ import {
   recoverClip,
   saveClip,
 } from './unfinished_clips';
+
+const SPACE_CHECK_INTERVAL_MS = 2000;
 
 /** The one recording that can run. It belongs to the app, so it outlives its page's screen. */
 const Recorder = types
@@ -69,9 +72,17 @@ const Recorder = types
       getEnv(self);
     const mutex = new Mutex();
     let isInBackground = false;
+    let lastSpaceCheckMs = 0;
 
     function runCommand(command) {
       return mutex.runExclusive(() => runOperation(self, command));
+    }
+
+    /** A recorder that cannot write its file's index loses the whole recording. */
+    async function checkFreeSpace() {
+      if (isReserveDepleted(await fileSystem.getFreeSpace())) {
+        await stopCapture('storageLimit');
+      }
     }
 
     function handleProgress(reading, limitMs) {
@@ -80,6 +91,12 @@ const Recorder = types
         stopCapture(
           limitMs < MAX_CLIP_DURATION_MS ? 'storageLimit' : 'durationLimit',
         );
+      } else if (
+        reading.elapsedMs - lastSpaceCheckMs >=
+        SPACE_CHECK_INTERVAL_MS
+      ) {
+        lastSpaceCheckMs = reading.elapsedMs;
+        checkFreeSpace().catch(logError);
       }
     }
 
@@ -93,6 +110,7 @@ const Recorder = types
       const clip = await createUnfinishedClip(self, pageId);
       const path = mediaStorage.resolveFilePath(clip.filePath);
       self.progress.resetReadings();
+      lastSpaceCheckMs = 0;
       try {
         await audioRecorder.startRecording(path, {
           onProgress: reading => handleProgress(reading, limitMs),

@@ -36,11 +36,13 @@ function assertLineCount(lineCount) {
  * not blank. A line break beside a single line adds an empty item after it.
  */
 export function parseItemTexts(inputText) {
-  if (!LINE_BREAK.test(inputText)) {
-    assertItemLength(inputText);
-    return [inputText];
+  // nitro-sqlite truncates a string at NUL.
+  const text = inputText.replaceAll('\0', '');
+  if (!LINE_BREAK.test(text)) {
+    assertItemLength(text);
+    return [text];
   }
-  const lines = inputText
+  const lines = text
     .split(LINE_BREAK)
     .map(line => line.trim())
     .filter(line => line !== '');

@@ -8,6 +8,11 @@ export const MIN_CLIP_DURATION_MS = 500;
 /** Stays free, so that the file's index, the clip's row and notes can still be written. */
 const RESERVED_BYTES = 20 * 1024 * 1024;
 
+/** Whether other writes have taken so much of the reserve that a recording must stop. */
+export function isReserveDepleted(freeBytes) {
+  return freeBytes < RESERVED_BYTES / 2;
+}
+
 /** Returns how long a recording may run. Throws when less than a minute fits. */
 export function getDurationLimitMs(freeBytes, bytesPerSecond) {
   const bytesPerMs = bytesPerSecond / 1000;

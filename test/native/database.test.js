@@ -38,6 +38,14 @@ test('open creates the database in the data directory', async () => {
   });
 });
 
+test('open selects the locking mode that needs no -shm file', async () => {
+  await openDatabase();
+
+  expect(executeAsync).toHaveBeenLastCalledWith(
+    'PRAGMA locking_mode = EXCLUSIVE',
+  );
+});
+
 test('open replaces a native connection that outlived a reload', async () => {
   failNextOpen(
     'Database notebook.sqlite is already open. There is already a connection to the database.',

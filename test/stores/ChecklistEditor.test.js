@@ -22,6 +22,7 @@ test.each([
   ['x\ny\nz', ['x', 'y', 'z', 'B']],
   ['x\r\n\r\ny\r\nz\r\n', ['x', 'y', 'z', 'B']],
   ['x\u2028y', ['x', 'y', 'B']],
+  ['x\0y', ['xy', 'B']],
   ['\n', ['B']],
 ])('the input text %j gives the items %j', async (inputText, expectedTexts) => {
   const {checklist, editor, ids} = await launchEditor(['A', 'B'], 'A');

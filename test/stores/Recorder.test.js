@@ -223,6 +223,20 @@ describe('free space', () => {
 
     expect(recorder.automaticStop.reason).toBe('storageLimit');
   });
+
+  test('a recording is saved before other writes take the last free space', async () => {
+    const app = await launchRecording(5000);
+    const {fileSystem} = app.services;
+    jest.useFakeTimers();
+
+    fileSystem.setFreeSpace(MEGABYTE);
+    app.audioRecorder.advanceRecording(5000);
+    await jest.advanceTimersByTimeAsync(0);
+    fileSystem.setFreeSpace(0);
+    await app.recorder.stopRecording();
+
+    expect((await getStoredClips(app)).durationsMs).toEqual([10000]);
+  });
 });
 
 describe('microphone permission', () => {
