@@ -1,8 +1,8 @@
-import {CONTAINER_TAGS, PARAGRAPH_TAGS} from './note_format';
+import {ALLOWED_TAGS, INLINE_TAGS, PARAGRAPH_TAGS} from './note_format';
 
 export const BULLET = '•';
 
-const BLOCK_TAG_SOURCE = `<(/?)(${[...PARAGRAPH_TAGS, ...CONTAINER_TAGS].join('|')})(\\s[^<>]*)?>`;
+const TAG_SOURCE = `<(/?)(${ALLOWED_TAGS.join('|')})([\\s/][^<>]*)?>`;
 
 function createContainer(tag, attributes, parent) {
   if (tag === 'ol') {
@@ -33,20 +33,26 @@ function takeIndents(containers) {
 }
 
 /**
- * Flattens a note into its first `maxCount` paragraphs, so that a long list
- * virtualizes like any other text. It scans block tags only, which is much
- * faster without a JIT than a full HTML parse.
+ * Flattens a note into its first `maxCount` paragraphs, so that a long list or
+ * code listing virtualizes like any other text. It only scans for tags, which is
+ * much faster without a JIT than a full HTML parse.
+ *
+ * A `<br>` also starts a paragraph, except in a highlight, which must stay one
+ * passage. src/editor/scrolling.js indexes paragraphs by the same rule.
  *
  * A paragraph is `{tag, inlineHtml, indents, startsBlock}`. `inlineHtml` is not
- * sanitized. `indents` lists the enclosing list items and quotes, outermost first.
+ * sanitized, and may leave tags unclosed. `indents` lists the enclosing list items
+ * and quotes, outermost first.
  */
 export function parseNoteParagraphs(html, maxCount = Infinity) {
-  const blockTagPattern = new RegExp(BLOCK_TAG_SOURCE, 'gi');
+  const tagPattern = new RegExp(TAG_SOURCE, 'gi');
   const paragraphs = [];
   const containers = [];
+  const openInlineTags = new Map();
   let paragraphTag = null;
   let startsBlock = true;
   let textStartIndex = 0;
+  let reopenedTagsHtml = '';
 
   // Text outside a paragraph tag, as in `<li>text</li>`, is a paragraph too.
   function endParagraph(textEndIndex) {
@@ -54,25 +60,36 @@ export function parseNoteParagraphs(html, maxCount = Infinity) {
     if (paragraphTag !== null || inlineHtml.trim() !== '') {
       paragraphs.push({
         tag: paragraphTag ?? 'p',
-        inlineHtml,
+        inlineHtml: reopenedTagsHtml + inlineHtml,
         indents: takeIndents(containers),
         startsBlock,
       });
       startsBlock = containers.length === 0;
     }
-    paragraphTag = null;
+    textStartIndex = tagPattern.lastIndex;
   }
 
-  while (paragraphs.length < maxCount) {
-    const match = blockTagPattern.exec(html);
-    endParagraph(match?.index ?? html.length);
-    if (match === null) {
-      break;
+  function handleInlineTag(tag, match) {
+    const [tagHtml, closingSlash] = match;
+    if (closingSlash) {
+      openInlineTags.delete(tag);
+    } else if (tag !== 'br') {
+      openInlineTags.set(tag, tagHtml);
+    } else if (!openInlineTags.has('mark')) {
+      paragraphTag ??= 'p';
+      endParagraph(match.index);
+      startsBlock = false;
+      reopenedTagsHtml = [...openInlineTags.values()].join('');
     }
-    textStartIndex = blockTagPattern.lastIndex;
+  }
 
-    const [, closingSlash, tagName, attributes = ''] = match;
-    const tag = tagName.toLowerCase();
+  function handleBlockTag(tag, match) {
+    const [, closingSlash, , attributes = ''] = match;
+    endParagraph(match.index);
+    paragraphTag = null;
+    reopenedTagsHtml = '';
+    openInlineTags.clear();
+
     if (PARAGRAPH_TAGS.includes(tag)) {
       paragraphTag = closingSlash ? null : tag;
     } else if (closingSlash) {
@@ -80,6 +97,20 @@ export function parseNoteParagraphs(html, maxCount = Infinity) {
       startsBlock ||= containers.length === 0;
     } else {
       containers.push(createContainer(tag, attributes, containers.at(-1)));
+    }
+  }
+
+  while (paragraphs.length < maxCount) {
+    const match = tagPattern.exec(html);
+    if (match === null) {
+      endParagraph(html.length);
+      break;
+    }
+    const tag = match[2].toLowerCase();
+    if (INLINE_TAGS.includes(tag)) {
+      handleInlineTag(tag, match);
+    } else {
+      handleBlockTag(tag, match);
     }
   }
   return paragraphs;
