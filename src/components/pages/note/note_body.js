@@ -35,21 +35,27 @@ function NoteBody({page, bookColor, highlightMask, isReadOnly, onEditNote}) {
   const listRef = useRef(null);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [textHeight, setTextHeight] = useState(0);
-  const {matchIndex, handleListLoad} = useScrollAnchor(note, listRef);
   const {paragraphs, loadMoreParagraphs} = useNoteParagraphs(
     displayedHtml === EMPTY_NOTE_HTML ? '' : displayedHtml,
     scrollAnchor?.paragraphIndex,
   );
+  const {matchIndex, handleListLoad} = useScrollAnchor({
+    note,
+    listRef,
+    paragraphs,
+    textScale,
+  });
 
   const handleParagraphPress = useStableCallback(
     (paragraphIndex, paragraphView, {pageX, pageY}) => {
       singleTap.handlePress(async () => {
-        const [body, paragraph] = await Promise.all(
-          [bodyRef.current, paragraphView].map(measureOrigin),
-        );
+        const paragraphTop =
+          paragraphView.getBoundingClientRect().top -
+          bodyRef.current.getBoundingClientRect().top;
+        const body = await measureOrigin(bodyRef.current);
         onEditNote(page, {
           paragraphIndex,
-          paragraphTop: paragraph.pageY - body.pageY,
+          paragraphTop,
           x: pageX - body.pageX,
           y: pageY - body.pageY,
         });

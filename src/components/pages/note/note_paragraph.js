@@ -53,6 +53,14 @@ const ParagraphText = observer(function ParagraphText({
   );
 });
 
+/** Returns the space between the top of a paragraph's list cell and its text. */
+export function getParagraphPadding({startsBlock}, index, textScale) {
+  if (index === 0) {
+    return NOTE_TYPOGRAPHY.padding.top;
+  }
+  return startsBlock ? NOTE_TYPOGRAPHY.blockSpacing * textScale : 0;
+}
+
 /** `onPress(paragraphIndex, paragraphView, nativeEvent)` is omitted in a read-only note. */
 function NoteParagraph({
   paragraph,
@@ -66,10 +74,7 @@ function NoteParagraph({
   const styles = useStyles();
   const rowRef = useRef(null);
   const isRightToLeft = isRightToLeftText(getPlainText(paragraph.inlineHtml));
-  const blockSpacing = paragraph.startsBlock
-    ? NOTE_TYPOGRAPHY.blockSpacing * textScale
-    : 0;
-  const paddingTop = index === 0 ? NOTE_TYPOGRAPHY.padding.top : blockSpacing;
+  const paddingTop = getParagraphPadding(paragraph, index, textScale);
   const minHeight = getParagraphFont(paragraph.tag, textScale).lineHeight;
 
   return (

@@ -1,11 +1,14 @@
 import {useEffect, useState} from 'react';
+import {getParagraphPadding} from './note_paragraph';
 
 /** `matchFraction` is the share of the paragraph, from 0 to 1, before a search match. */
 async function scrollToAnchor(
   listRef,
   {paragraphIndex: index, paragraphTop, matchFraction = 0},
+  paddingTop,
 ) {
-  await listRef.current.scrollToIndex({index, viewOffset: -paragraphTop});
+  const viewOffset = paddingTop - paragraphTop;
+  await listRef.current.scrollToIndex({index, viewOffset});
 
   // The paragraph is measured only once it is on show, and the list may have unmounted by then.
   const list = listRef.current;
@@ -15,7 +18,7 @@ async function scrollToAnchor(
       layout.height * matchFraction - list.getWindowSize().height / 2;
     await list.scrollToIndex({
       index,
-      viewOffset: Math.max(centeredOffset, -paragraphTop),
+      viewOffset: Math.max(centeredOffset, viewOffset),
     });
   }
 }
@@ -24,18 +27,26 @@ async function scrollToAnchor(
  * Scrolls the reading view to `note.scrollAnchor` once its list has loaded.
  * `matchIndex` is the paragraph that a search opened, or null.
  */
-export function useScrollAnchor(note, listRef) {
+export function useScrollAnchor({note, listRef, paragraphs, textScale}) {
   const {scrollAnchor} = note;
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [matchIndex, setMatchIndex] = useState(null);
 
   useEffect(() => {
     if (scrollAnchor && isListLoaded) {
-      scrollToAnchor(listRef, scrollAnchor);
-      setMatchIndex(scrollAnchor.isMatch ? scrollAnchor.paragraphIndex : null);
+      const index = scrollAnchor.paragraphIndex;
+      // An empty note has a paragraph in the editor, but none here.
+      if (index < paragraphs.length) {
+        scrollToAnchor(
+          listRef,
+          scrollAnchor,
+          getParagraphPadding(paragraphs[index], index, textScale),
+        );
+      }
+      setMatchIndex(scrollAnchor.isMatch ? index : null);
       note.setScrollAnchor(null);
     }
-  }, [isListLoaded, listRef, note, scrollAnchor]);
+  }, [isListLoaded, listRef, note, paragraphs, scrollAnchor, textScale]);
 
   return {matchIndex, handleListLoad: () => setIsListLoaded(true)};
 }
