@@ -1,5 +1,11 @@
 import {useRoute} from '@react-navigation/native';
-import {createContext, useCallback, useContext, useEffect, useState} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useStableCallback} from '../common/use_stable_callback';
 
