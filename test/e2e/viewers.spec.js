@@ -10,7 +10,11 @@ import {
   submitPassword,
 } from './support/attachments';
 import {doubleTapAt, getCenter, pinchAt, swipeBy} from './support/gestures';
-import {expectPosition, getPageNumberField} from './support/reader';
+import {
+  expectPosition,
+  getPageNumberField,
+  startEditing,
+} from './support/reader';
 import {expect, test} from './support/test';
 
 const VIEWPORT_WIDTH = 390;
@@ -120,4 +124,14 @@ test('turning the page stops an audio attachment', async ({page}) => {
   await tapButton(page, 'Previous page');
 
   await expect(getButton(page, 'Play Tutorial.wav')).toBeVisible();
+});
+
+test('an audio attachment plays on while the note is edited', async ({
+  page,
+}) => {
+  await launchViewer(page, 'Audio file', AUDIO_FILE);
+
+  await startEditing(page);
+
+  await expect(getButton(page, 'Pause audio')).toBeVisible();
 });

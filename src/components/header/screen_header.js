@@ -9,7 +9,7 @@ import {
 import AppText from '../common/app_text';
 import IconButton from '../common/icon_button';
 
-function BackButton() {
+export function BackButton() {
   const navigation = useNavigation();
   return (
     <IconButton

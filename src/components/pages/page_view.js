@@ -91,17 +91,18 @@ function PageView({
           />
         </ZoomArea>
       </View>
-      {!isEditingNote && !isKeyboardVisible && (
+      {/* Hidden, not unmounted, so that its audio plays on while the user types. */}
+      <View style={(isEditingNote || isKeyboardVisible) && styles.hidden}>
         <AttachmentTray
           page={page}
           isCurrent={isCurrent}
           isReadOnly={isReadOnly}
         />
-      )}
+      </View>
     </>
   );
 }
 
 export default observer(PageView);
 
-const styles = StyleSheet.create({body: {flex: 1}});
+const styles = StyleSheet.create({body: {flex: 1}, hidden: {display: 'none'}});

@@ -2,8 +2,9 @@ import {observer} from 'mobx-react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import {useStore} from '../app_context';
+import PlaybackToggle from '../audio/playback_toggle';
 import Button from '../common/button';
-import ScreenHeader from '../header/screen_header';
+import ScreenHeader, {BackButton} from '../header/screen_header';
 import {useIsKeyboardVisible} from '../keyboard/use_is_keyboard_visible';
 import HighlightToggle from '../revision/highlight_toggle';
 import ReaderMenu from './reader_menu';
@@ -12,6 +13,7 @@ function ReaderHeader({book}) {
   const {library, reader} = useStore();
   const isKeyboardVisible = useIsKeyboardVisible();
   const {isEditing, stopEditing} = book.editor;
+  const isTyping = isEditing || isKeyboardVisible;
   const subtitle = isEditing
     ? `Page ${book.currentIndex + 1} of ${book.pageCount}`
     : library.getCategory(book.row.categoryId)?.name;
@@ -44,7 +46,13 @@ function ReaderHeader({book}) {
     <ScreenHeader
       title={book.row.name}
       subtitle={subtitle}
-      right={isEditing || isKeyboardVisible ? doneButton : readingButtons}
+      left={
+        <>
+          <BackButton />
+          {isTyping && <PlaybackToggle />}
+        </>
+      }
+      right={isTyping ? doneButton : readingButtons}
     />
   );
 }
