@@ -6,7 +6,7 @@ import {
   queryDatabase,
   tapButton,
 } from './support/app';
-import {doubleTapAt, pinchAt, swipeBy} from './support/gestures';
+import {doubleTapAt, getCenter, pinchAt, swipeBy} from './support/gestures';
 import {
   expectPosition,
   getEditor,
@@ -16,6 +16,7 @@ import {
   startEditing,
 } from './support/reader';
 import {expect, test} from './support/test';
+import {describePlayableClip, openVoicePage} from './support/voice';
 
 const PAGE_CENTER = {x: 195, y: 400};
 const PAGES_BY_TYPE = {
@@ -112,4 +113,18 @@ test('a new page takes the default zoom chosen in the menu', async ({page}) => {
   await closeSheetWith(page, 'Text note');
 
   await expect.poll(() => getStoredZooms(page)).toEqual([1.25, 1.25]);
+});
+
+test('two quick presses on a player button both count and keep the zoom', async ({
+  page,
+}) => {
+  await openVoicePage(page, {zoom: 1.5, clips: [describePlayableClip(60000)]});
+  await tapButton(page, 'Play Recording 1');
+
+  await doubleTapAt(page, await getCenter(getButton(page, 'Speed 1×')));
+
+  await expect(getButton(page, 'Speed 2×').getByText('2×')).toHaveCSS(
+    'font-size',
+    '19.5px',
+  );
 });

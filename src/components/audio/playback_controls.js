@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
 import {useStore} from '../app_context';
 import Touchable from '../common/touchable';
+import {useCancelDoubleTap} from '../pages/zoom_area';
 import ZoomedText from './zoomed_text';
 
 const SKIP_SECONDS = 15;
@@ -10,10 +11,15 @@ const SKIP_SECONDS = 15;
 /** The skip and speed buttons of the current file. */
 function PlaybackControls({filePath, zoom}) {
   const {player} = useStore();
+  const cancelDoubleTap = useCancelDoubleTap();
 
   function renderButton(label, title, onPress) {
     return (
-      <Touchable label={label} onPress={onPress} style={styles.button}>
+      <Touchable
+        label={label}
+        onPressIn={cancelDoubleTap}
+        onPress={onPress}
+        style={styles.button}>
         <ZoomedText
           variant="captionStrong"
           color="textSecondary"

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useLayoutEffect, useMemo} from 'react';
+import {createContext, useContext, useLayoutEffect, useMemo} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -15,6 +15,15 @@ const DOUBLE_TAP_MAX_DISTANCE = 24;
 // Android recognizes a pinch after 24 dp, but a list takes the touch after 8 dp.
 const SHOULD_PINCH_ON_SECOND_TOUCH = Platform.OS === 'android';
 
+/** A shared value, or null outside a ZoomArea, as in the attachments tray. */
+const DoubleTapCancellationContext = createContext(null);
+
+/** Returns a function for a button that is pressed repeatedly, so that two presses keep the zoom. */
+export function useCancelDoubleTap() {
+  const isDoubleTapCancelled = useContext(DoubleTapCancellationContext);
+  return () => isDoubleTapCancelled?.set(true);
+}
+
 /**
  * A pinch scales `children` as a transform, then sets `page.zoom`, at which they
  * reflow. A zoomed page therefore never pans sideways. A double tap resets it.
@@ -22,10 +31,12 @@ const SHOULD_PINCH_ON_SECOND_TOUCH = Platform.OS === 'android';
 function ZoomArea({page, children}) {
   const {zoom, setZoom} = page;
   const pinchScale = useSharedValue(1);
+  const isDoubleTapCancelled = useSharedValue(false);
 
   useLayoutEffect(() => {
     pinchScale.value = 1;
-  }, [pinchScale, zoom]);
+    isDoubleTapCancelled.value = false;
+  }, [isDoubleTapCancelled, pinchScale, zoom]);
 
   const gesture = useMemo(() => {
     const pinch = Gesture.Pinch()
@@ -45,11 +56,19 @@ function ZoomArea({page, children}) {
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_DELAY_MS)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
+      .onTouchesDown((event, stateManager) => {
+        if (isDoubleTapCancelled.value) {
+          stateManager.fail();
+        }
+      })
       .onStart(() => {
         scheduleOnRN(setZoom, MIN_ZOOM);
+      })
+      .onFinalize(() => {
+        isDoubleTapCancelled.value = false;
       });
     return Gesture.Race(pinch, doubleTap);
-  }, [pinchScale, setZoom, zoom]);
+  }, [isDoubleTapCancelled, pinchScale, setZoom, zoom]);
 
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{scale: pinchScale.value}],
@@ -59,7 +78,9 @@ function ZoomArea({page, children}) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.area}>
         <Animated.View style={[styles.content, scaleStyle]}>
-          {children}
+          <DoubleTapCancellationContext value={isDoubleTapCancelled}>
+            {children}
+          </DoubleTapCancellationContext>
         </Animated.View>
       </View>
     </GestureDetector>
