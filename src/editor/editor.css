@@ -27,6 +27,11 @@
   outline: none;
 }
 
+/* Overrides Tiptap's `break-spaces`, which wraps sooner than the reading view. */
+#scroller .ProseMirror {
+  white-space: pre-wrap;
+}
+
 .ProseMirror > * {
   margin-bottom: var(--blockSpacing);
 }
