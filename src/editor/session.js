@@ -94,7 +94,9 @@ export function startSession(editor) {
 
   editor.registerPlugin(undoLimitPlugin);
   editor.registerPlugin(createSizeLimitPlugin(sendRefusal));
-  editor.registerPlugin(createPastePlugin(sendRefusal));
+  editor.registerPlugin(
+    createPastePlugin(sendRefusal, () => sendToHost({type: 'fileRefused'})),
+  );
   editor.on('update', sendEdit);
   editor.on('transaction', sendToolbarState);
 

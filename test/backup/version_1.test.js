@@ -23,11 +23,27 @@ function expectFixtureRows(library) {
     books: [{name: 'Biology'}],
     note_contents: [{html: '<p>Lock and <b>key</b></p>'}],
     voice_clips: [{durationMs: 2000}],
-    reminders: [{label: 'Revise', startAt: '2026-01-05T09:00', bookId: library.books[0].id}],
+    reminders: [
+      {
+        label: 'Revise',
+        startAt: '2026-01-05T09:00',
+        bookId: library.books[0].id,
+      },
+    ],
   });
-  expect(library.pages.map(page => page.title).sort()).toEqual(['Enzymes', 'Lecture', 'Tasks']);
-  expect(library.checklist_items.map(item => item.text).sort()).toEqual(['Read', 'Write']);
-  expect(library.attachments.map(row => row.title).sort()).toEqual(['Slides.pdf', 'Source']);
+  expect(library.pages.map(page => page.title).sort()).toEqual([
+    'Enzymes',
+    'Lecture',
+    'Tasks',
+  ]);
+  expect(library.checklist_items.map(item => item.text).sort()).toEqual([
+    'Read',
+    'Write',
+  ]);
+  expect(library.attachments.map(row => row.title).sort()).toEqual([
+    'Slides.pdf',
+    'Source',
+  ]);
 }
 
 test('a version 1 backup restores', async () => {
@@ -43,7 +59,9 @@ test('a version 1 backup restores', async () => {
 test('a version 1 database opens', async () => {
   const app = await launchWithVersion1Database();
 
-  expect(app.store.library.books).toMatchObject([{name: 'Biology', pageCount: 3}]);
+  expect(app.store.library.books).toMatchObject([
+    {name: 'Biology', pageCount: 3},
+  ]);
   expectFixtureRows(await readLibrary(app));
 });
 
@@ -62,5 +80,7 @@ test('a version 1 database migrates to the schema of a fresh install', async () 
 
   const {database} = await launchWithVersion1Database();
 
-  expect(await database.execute(schemaSql)).toEqual(await freshApp.database.execute(schemaSql));
+  expect(await database.execute(schemaSql)).toEqual(
+    await freshApp.database.execute(schemaSql),
+  );
 });

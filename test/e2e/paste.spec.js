@@ -53,3 +53,21 @@ test('a relative link does not resolve against the address of the app', async ({
     .poll(() => getStoredNotes(page))
     .toEqual(['<p>Cells divide</p>']);
 });
+
+test('pasting only a picture says where pictures go', async ({page}) => {
+  await getEditor(page).evaluate(editor => {
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File(['png'], 'a.png', {type: 'image/png'}));
+    editor.dispatchEvent(
+      new ClipboardEvent('paste', {
+        clipboardData,
+        bubbles: true,
+        cancelable: true,
+      }),
+    );
+  });
+
+  await expect(
+    page.getByText('Pictures and files go in attachments'),
+  ).toBeVisible();
+});

@@ -18,8 +18,11 @@ function getMinContentBytes(body) {
   return characterCount + cellSeparatorCount * ' |'.length;
 }
 
-/** Handles pasted and dropped content. `onRefuse` is called for content that is too large. */
-export function createPastePlugin(onRefuse) {
+/**
+ * Handles pasted and dropped content. `onRefuse` is called for content that is
+ * too large, and `onRefuseFile` for a file that comes without text.
+ */
+export function createPastePlugin(onRefuse, onRefuseFile) {
   function insertText(view, text) {
     if (getMinTextBytes(text) > MAX_NOTE_BYTES) {
       onRefuse();
@@ -45,10 +48,14 @@ export function createPastePlugin(onRefuse) {
   }
 
   function insertDataTransfer(view, dataTransfer) {
-    insertContent(view, {
-      html: dataTransfer.getData('text/html'),
-      text: dataTransfer.getData('text/plain') || dataTransfer.getData('URL'),
-    });
+    const html = dataTransfer.getData('text/html');
+    const text =
+      dataTransfer.getData('text/plain') || dataTransfer.getData('URL');
+    if (html === '' && text === '' && dataTransfer.files.length > 0) {
+      onRefuseFile();
+    } else {
+      insertContent(view, {html, text});
+    }
   }
 
   // ProseMirror skips its own handler for an event whose default is prevented.

@@ -117,6 +117,15 @@ const NoteEditor = types
         self.toolbarState = toolbarState;
       },
 
+      fileRefused() {
+        getStores(self).notices.showError(
+          new AppError(
+            'NOTE_FILE_PASTED',
+            'the paste holds a file and no text',
+          ),
+        );
+      },
+
       editRefused() {
         getStores(self).notices.showError(
           new AppError(

@@ -26,6 +26,10 @@ export const GENERAL_MESSAGES = {
     title: 'No such page',
     message: `Enter a page from 1 to ${pageCount}.`,
   }),
+  NOTE_FILE_PASTED: () => ({
+    title: 'Pictures and files go in attachments',
+    message: 'Tap Done, then the paperclip.',
+  }),
   NOTE_TOO_LARGE: () => ({
     title: 'That’s too much for one page',
     message: 'A note holds up to 1 MB. Paste less, or use a new page.',
