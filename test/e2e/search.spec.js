@@ -76,6 +76,25 @@ test('a long note opens scrolled to the match', async ({page}) => {
   ).toBeInViewport();
 });
 
+test('a long note with uneven paragraphs opens scrolled to the match', async ({
+  page,
+}) => {
+  const paragraphs = Array.from(
+    {length: 300},
+    (_, index) =>
+      `<p>Line${index} ${'and some more words on it '.repeat(index % 6)}</p>`,
+  );
+  await launchSearch(
+    page,
+    describePages([{title: 'Long note', html: paragraphs.join('')}]),
+    'Line251',
+  );
+
+  await getResult(page, 'Long note').tap();
+
+  await expect(getReadingView(page).getByText('Line251')).toBeInViewport();
+});
+
 test('a paragraph taller than the screen opens scrolled to the match', async ({
   page,
 }) => {

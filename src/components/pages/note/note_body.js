@@ -15,6 +15,11 @@ import {useTextScale} from './use_text_scale';
 
 const EMPTY_NOTE_HTML = '<p></p>';
 
+// FlashList compensates for a corrected height estimate only when items have keys.
+function getParagraphKey(paragraph, index) {
+  return String(index);
+}
+
 function measureOrigin(view) {
   return new Promise(resolve => {
     view.measure((x, y, width, height, pageX, pageY) =>
@@ -116,6 +121,7 @@ function NoteBody({page, bookColor, highlightMask, isReadOnly, onEditNote}) {
         <FlashList
           ref={listRef}
           data={paragraphs}
+          keyExtractor={getParagraphKey}
           renderItem={renderParagraph}
           ListFooterComponent={footer}
           keyboardShouldPersistTaps="always"

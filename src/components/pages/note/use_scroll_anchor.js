@@ -1,6 +1,19 @@
 import {useEffect, useState} from 'react';
 import {getParagraphPadding} from './note_paragraph';
 
+const MAX_SCROLL_ATTEMPTS = 5;
+
+/** A scroll measures more items, which can move the estimated offset of its own target. */
+async function scrollUntilStable(listRef, target) {
+  for (let attempt = 0; attempt < MAX_SCROLL_ATTEMPTS; attempt++) {
+    const previousY = listRef.current?.getLayout(target.index)?.y;
+    await listRef.current?.scrollToIndex(target);
+    if (listRef.current?.getLayout(target.index)?.y === previousY) {
+      return;
+    }
+  }
+}
+
 /** `matchFraction` is the share of the paragraph, from 0 to 1, before a search match. */
 async function scrollToAnchor(
   listRef,
@@ -8,7 +21,7 @@ async function scrollToAnchor(
   paddingTop,
 ) {
   const viewOffset = paddingTop - paragraphTop;
-  await listRef.current.scrollToIndex({index, viewOffset});
+  await scrollUntilStable(listRef, {index, viewOffset});
 
   // The paragraph is measured only once it is on show, and the list may have unmounted by then.
   const list = listRef.current;
