@@ -35,6 +35,12 @@ body,
   visibility: hidden;
 }
 
+/* A covered screen keeps its layout, and so its lists keep their scroll positions. */
+.device-screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Gesture Handler disables scrolling on its views; on a phone it does not. */
 .device-screen [style*='touch-action: none'] {
   touch-action: pan-x pan-y !important;
