@@ -8,7 +8,6 @@ import {formatBytes, formatCount} from '../../utils/formatting';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Sheet from '../sheets/sheet';
-import SheetTitle from '../sheets/sheet_title';
 import Card from './card';
 import CountGrid from './count_grid';
 
@@ -41,7 +40,7 @@ export default function RestorePreviewSheet({
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       onClose={onClose}>
       <View style={styles.verification}>
         <CheckBadgeIcon size={20} color={colors.success} />

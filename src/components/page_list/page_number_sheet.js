@@ -5,7 +5,6 @@ import FormSection from '../common/form_section';
 import TextField from '../common/text_field';
 import {useTextField} from '../common/use_text_field';
 import Sheet from '../sheets/sheet';
-import SheetTitle from '../sheets/sheet_title';
 
 /** Asks for a page's new number. Its result is the zero-based page index. */
 export default function PageNumberSheet({pageNumber, pageCount, onClose}) {
@@ -23,7 +22,7 @@ export default function PageNumberSheet({pageNumber, pageCount, onClose}) {
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       onClose={onClose}>
       <FormSection title="New page number">
         <TextField

@@ -7,7 +7,6 @@ import AppText from '../common/app_text';
 import Button from '../common/button';
 import ProgressBar from '../common/progress_bar';
 import Sheet from '../sheets/sheet';
-import SheetTitle from '../sheets/sheet_title';
 
 /** Exports `book` while it is open. Its result is the zip's path. */
 function ExportSheet({book, onClose}) {
@@ -27,7 +26,7 @@ function ExportSheet({book, onClose}) {
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       onClose={onClose}>
       <AppText color="textSecondary">
         One Markdown file for each page, with its recordings and attachments.

@@ -13,7 +13,6 @@ import BookSwatch from '../common/book_swatch';
 import EmptyState from '../common/empty_state';
 import Touchable from '../common/touchable';
 import Sheet from './sheet';
-import SheetTitle from './sheet_title';
 
 const NO_BOOK_ROW = {id: 'no-book'};
 
@@ -96,7 +95,7 @@ function BookChooserSheet({
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       isScrollable={false}
       onClose={onClose}>
       <FlatList

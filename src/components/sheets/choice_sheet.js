@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/metrics';
 import OptionRow from '../common/option_row';
 import Sheet from './sheet';
-import SheetTitle from './sheet_title';
 
 /** Each option is `{value, icon, title, description}`. Its result is the chosen `value`. */
 export default function ChoiceSheet({title, options, onClose}) {
@@ -12,7 +11,7 @@ export default function ChoiceSheet({title, options, onClose}) {
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       onClose={onClose}>
       <View style={styles.options}>
         {options.map(({value, ...option}) => (

@@ -4,7 +4,6 @@ import {SPACING} from '../../theme/metrics';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Sheet from './sheet';
-import SheetTitle from './sheet_title';
 
 /** Asks before a destructive action. Its result is true when the user confirms. */
 export default function ConfirmationSheet({
@@ -19,7 +18,7 @@ export default function ConfirmationSheet({
     <Sheet
       ref={sheetRef}
       label={title}
-      header={<SheetTitle title={title} />}
+
       onClose={onClose}>
       <AppText color="textSecondary" style={styles.message}>
         {message}

@@ -6,6 +6,7 @@ import {createStylesHook, useTheme} from '../../theme/use_theme';
 import {useStableCallback} from '../common/use_stable_callback';
 import KeyboardSpacer from '../keyboard/keyboard_spacer';
 import SheetScrollView from './sheet_scroll_view';
+import SheetTitle from './sheet_title';
 
 const MAX_SHEET_WIDTH = 560;
 // CloseRequestType.BACK_PRESS, which react-native-actions-sheet does not export.
@@ -17,13 +18,13 @@ const BACKDROP_PROPS = {role: 'button', 'aria-label': 'Close sheet'};
  * then calls `onClose(result)`; a dismissal gives an undefined result.
  *
  * `canDismiss` may veto a swipe, a backdrop tap or Android's back button.
- * `header` stays fixed above the scrolling `children`. Pass
- * `isScrollable={false}` when the children bring their own list.
+ * `header`, by default `label` as a title, stays fixed above the scrolling
+ * `children`. Pass `isScrollable={false}` when they contain their own list.
  */
 export default function Sheet({
   ref,
   label,
-  header,
+  header = <SheetTitle title={label} />,
   isScrollable = true,
   canDismiss = () => true,
   onClose,
