@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import {getNameLength} from '../../utils/names';
 import AppText from './app_text';
 import AppTextInput from './app_text_input';
 import {useAnnouncement} from './use_announcement';
+import {useFieldFrameStyle} from './use_field_frame_style';
 
 /**
  * A single-line field with its error below it. `lengthLimit` shows a counter but
@@ -21,14 +22,10 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const length = lengthLimit === undefined ? null : getNameLength(value);
   const hasError = Boolean(errorMessage);
+  const frameStyle = useFieldFrameStyle({isFocused, isInvalid: hasError});
   return (
     <View>
-      <View
-        style={[
-          styles.field,
-          isFocused && styles.focused,
-          hasError && styles.invalid,
-        ]}>
+      <View style={[styles.field, frameStyle]}>
         <AppTextInput
           {...inputProps}
           value={value}
@@ -65,13 +62,7 @@ const useStyles = createStylesHook(({colors}) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
   },
-  focused: {borderColor: colors.accent},
-  invalid: {borderColor: colors.danger},
   input: {flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md},
   counter: {marginRight: SPACING.md},
   error: {marginTop: 6, marginHorizontal: SPACING.xs},

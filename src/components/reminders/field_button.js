@@ -1,7 +1,8 @@
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
+import {useFieldFrameStyle} from '../common/use_field_frame_style';
 
 /** A form field whose `value` is chosen in a picker. */
 export default function FieldButton({
@@ -15,16 +16,12 @@ export default function FieldButton({
   onPress,
 }) {
   const styles = useStyles();
+  const frameStyle = useFieldFrameStyle({isFocused: isActive, isInvalid});
   return (
     <Touchable
       label={`${label}, ${value}`}
       onPress={onPress}
-      style={[
-        styles.field,
-        isActive && styles.active,
-        isInvalid && styles.invalid,
-        style,
-      ]}>
+      style={[styles.field, frameStyle, style]}>
       {left}
       <AppText numberOfLines={2} style={styles.value}>
         {value}
@@ -43,12 +40,6 @@ const useStyles = createStylesHook(({colors}) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
   },
-  invalid: {borderColor: colors.danger},
-  active: {borderColor: colors.accent},
   value: {flexGrow: 1, flexShrink: 1},
 }));

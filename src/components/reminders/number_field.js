@@ -1,8 +1,9 @@
 import {View} from 'react-native';
-import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import AppText from '../common/app_text';
 import AppTextInput from '../common/app_text_input';
+import {useFieldFrameStyle} from '../common/use_field_frame_style';
 
 /** A number input inside a phrase, such as "Every [4] days". */
 export default function NumberField({
@@ -12,6 +13,7 @@ export default function NumberField({
   ...inputProps
 }) {
   const styles = useStyles();
+  const frameStyle = useFieldFrameStyle({isInvalid});
   return (
     <View style={styles.phrase}>
       <AppText>{prefix}</AppText>
@@ -21,7 +23,7 @@ export default function NumberField({
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        style={[styles.input, isInvalid && styles.invalid]}
+        style={[styles.input, frameStyle]}
       />
       <AppText>{suffix}</AppText>
     </View>
@@ -38,12 +40,7 @@ const useStyles = createStylesHook(({colors}) => ({
   input: {
     width: 72,
     minHeight: MIN_TOUCH_SIZE,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
     fontWeight: '600',
     textAlign: 'center',
   },
-  invalid: {borderColor: colors.danger},
 }));

@@ -7,7 +7,6 @@ import {
   HEADER_HEIGHT,
   MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
-  RADIUS,
   SCREEN_MARGIN,
   SPACING,
 } from '../../theme/metrics';
@@ -15,12 +14,14 @@ import {createStylesHook, useTheme} from '../../theme/use_theme';
 import AppTextInput from '../common/app_text_input';
 import Button from '../common/button';
 import IconButton from '../common/icon_button';
+import {useFieldFrameStyle} from '../common/use_field_frame_style';
 
 function SearchBar({session, onCancel}) {
   const {colors} = useTheme();
   const styles = useStyles();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+  const frameStyle = useFieldFrameStyle({isFocused});
 
   function clearQuery() {
     session.setQueryText('');
@@ -29,7 +30,7 @@ function SearchBar({session, onCancel}) {
 
   return (
     <View style={styles.bar}>
-      <View style={[styles.field, isFocused && styles.focused]}>
+      <View style={[styles.field, frameStyle]}>
         <MagnifyingGlassIcon
           size={20}
           color={colors.textSecondary}
@@ -88,11 +89,6 @@ const useStyles = createStylesHook(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
   },
-  focused: {borderColor: colors.accent},
   input: {flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm},
 }));
