@@ -17,6 +17,11 @@ export const TEXT_VARIANTS = {
   captionStrong: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
 };
 
+export const RIGHT_TO_LEFT_TEXT_STYLE = {
+  textAlign: 'right',
+  writingDirection: 'rtl',
+};
+
 /**
  * Geometry of a note in points at zoom 1. The reading view and the editor page
  * both lay text out from these values, so text stays in position when editing

@@ -7,6 +7,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${number} ${count === 1 ? singular : plural}`;
 }
 
+/** "1 book and 3 pages". */
+export function formatBookAndPageCounts(bookCount, pageCount) {
+  return `${formatCount(bookCount, 'book')} and ${formatCount(pageCount, 'page')}`;
+}
+
 /** "512 bytes", "2.4 MB", "212 MB". One KB is 1,024 bytes. */
 export function formatBytes(byteCount) {
   if (byteCount < 1024) {

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import ArrowUpTrayIcon from 'react-native-heroicons/outline/ArrowUpTrayIcon';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getAttachmentDetail, getAttachmentTitle} from '../../utils/attachments';
 import IconButton from '../common/icon_button';
+import {useSafeAreaPadding} from '../common/use_safe_area_padding';
 import ScreenHeader from '../header/screen_header';
 import {useAttachmentCommands} from './use_attachment_commands';
 
@@ -16,11 +16,10 @@ export default function ViewerFrame({
   children,
 }) {
   const {editAttachment} = useAttachmentCommands(attachments, attachment);
-  const {top, left, right} = useSafeAreaInsets();
-  const insets = {paddingTop: top, paddingLeft: left, paddingRight: right};
+  const safeAreaPadding = useSafeAreaPadding();
 
   return (
-    <View style={[styles.frame, insets, {backgroundColor}]}>
+    <View style={[styles.frame, safeAreaPadding, {backgroundColor}]}>
       <ScreenHeader
         title={getAttachmentTitle(attachment)}
         subtitle={getAttachmentDetail(attachment)}

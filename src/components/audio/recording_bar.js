@@ -14,6 +14,7 @@ import AppText from '../common/app_text';
 import Button from '../common/button';
 import Touchable from '../common/touchable';
 import {openReader} from '../reader/open_reader';
+import {isSheetRouteFocused} from '../sheets/sheet_route';
 import RecordingTimer from './recording_timer';
 
 /** The timer and Stop of a recording whose page is not on screen. */
@@ -23,8 +24,8 @@ export default function RecordingBar({clip: {bookId, pageId}}) {
   const styles = useStyles();
 
   function openRecordingPage() {
-    // Only editor sheets set `presentation`, and navigating would discard their text.
-    if (navigation.getCurrentOptions()?.presentation) {
+    // Navigating would discard the sheet's unsaved input.
+    if (isSheetRouteFocused(navigation)) {
       notices.showNotice({message: 'Save or cancel your changes first.'});
     } else {
       openReader(navigation, {bookId, pageId});

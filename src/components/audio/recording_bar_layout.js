@@ -9,6 +9,7 @@ import {MAX_CONTENT_WIDTH} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import {mixColors} from '../../utils/color';
 import {useStore} from '../app_context';
+import {useSafeAreaPadding} from '../common/use_safe_area_padding';
 import AutomaticStopBanner from './automatic_stop_banner';
 import RecordingBar from './recording_bar';
 
@@ -19,6 +20,7 @@ import RecordingBar from './recording_bar';
 function RecordingBarLayout({children}) {
   const {clip, automaticStop, visiblePageId} = useStore().recorder;
   const insets = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
   const styles = useStyles();
   const recording = clip ?? automaticStop;
   const isBarVisible = recording !== null && recording.pageId !== visiblePageId;
@@ -30,15 +32,7 @@ function RecordingBarLayout({children}) {
   return (
     <View style={styles.fill}>
       {isBarVisible && (
-        <View
-          style={[
-            clip ? styles.running : styles.stopped,
-            {
-              paddingTop: insets.top,
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
-            },
-          ]}>
+        <View style={[clip ? styles.running : styles.stopped, safeAreaPadding]}>
           <View style={styles.column}>
             {clip ? (
               <RecordingBar clip={clip} />

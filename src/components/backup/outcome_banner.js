@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import {describeError} from '../../utils/error_messages';
-import {formatCount} from '../../utils/formatting';
+import {formatBookAndPageCounts, formatCount} from '../../utils/formatting';
 import {useStore} from '../app_context';
 import Banner from '../common/banner';
 
 function describeResult({counts, missingFileCount}) {
-  const summary = `Your library now has ${formatCount(counts.books, 'book')} and ${formatCount(counts.pages, 'page')}.`;
+  const summary = `Your library now has ${formatBookAndPageCounts(counts.books, counts.pages)}.`;
   return missingFileCount === 0
     ? summary
     : `${summary} ${formatCount(missingFileCount, 'file wasn’t', 'files weren’t')} in the backup and will show as “File missing”.`;

@@ -1,20 +1,20 @@
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
+import {useSafeAreaPadding} from './use_safe_area_padding';
 
 /**
  * Keeps content clear of the top and side insets, and centers it on a tablet.
  * The bottom inset is left to the content, so that a list can scroll under it.
  */
 export default function Screen({backgroundColor, children}) {
-  const {top, left, right} = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
   const styles = useStyles();
   return (
     <View
       style={[
         styles.screen,
-        {paddingTop: top, paddingLeft: left, paddingRight: right},
+        safeAreaPadding,
         backgroundColor && {backgroundColor},
       ]}>
       <View style={styles.column}>{children}</View>

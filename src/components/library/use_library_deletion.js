@@ -1,4 +1,4 @@
-import {formatCount} from '../../utils/formatting';
+import {formatBookAndPageCounts} from '../../utils/formatting';
 import {sumNumbers} from '../../utils/numbers';
 import {useStore} from '../app_context';
 import ConfirmationSheet from '../sheets/confirmation_sheet';
@@ -6,7 +6,7 @@ import {useShowSheet} from '../sheets/sheet_host';
 
 function describeRemoval(books) {
   const pageCount = sumNumbers(books.map(book => book.pageCount));
-  const counts = `${formatCount(books.length, 'book')} and ${formatCount(pageCount, 'page')}`;
+  const counts = formatBookAndPageCounts(books.length, pageCount);
   return pageCount === 0
     ? `This removes ${counts}.`
     : `This removes ${counts}, with their recordings and attachments.`;

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import TrophyIcon from 'react-native-heroicons/outline/TrophyIcon';
-import {formatCount} from '../../utils/formatting';
+import {formatBookAndPageCounts, formatCount} from '../../utils/formatting';
 import {useStore} from '../app_context';
 import BookCard from '../cells/book_card';
 import EmptyState from '../common/empty_state';
@@ -13,7 +13,10 @@ function BookEndCard({stepIndex}) {
   const nextBook = library.getBook(nextStep?.bookId);
 
   if (nextBook === undefined) {
-    const totals = `${formatCount(revision.bookCount, 'book')} and ${formatCount(revision.pageCount, 'page')}`;
+    const totals = formatBookAndPageCounts(
+      revision.bookCount,
+      revision.pageCount,
+    );
     return (
       <EmptyState
         icon={TrophyIcon}

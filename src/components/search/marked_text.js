@@ -1,4 +1,5 @@
 import {Text} from 'react-native';
+import {RIGHT_TO_LEFT_TEXT_STYLE} from '../../theme/typography';
 import {createStylesHook} from '../../theme/use_theme';
 import {isRightToLeftText} from '../../utils/text_direction';
 import AppText from '../common/app_text';
@@ -29,5 +30,5 @@ export default function MarkedText({segments, ...textProps}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   match: {color: colors.onHighlight, backgroundColor: colors.highlight},
-  rightToLeft: {textAlign: 'right', writingDirection: 'rtl'},
+  rightToLeft: RIGHT_TO_LEFT_TEXT_STYLE,
 }));

@@ -1,15 +1,14 @@
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
 import DocumentMagnifyingGlassIcon from 'react-native-heroicons/outline/DocumentMagnifyingGlassIcon';
-import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
 import {SCREEN_MARGIN, SPACING} from '../../theme/metrics';
-import {describeError} from '../../utils/error_messages';
 import {useStore} from '../app_context';
 import Banner from '../common/banner';
 import BookCover from '../common/book_cover';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
+import ErrorState from '../common/error_state';
 import ResultList from './result_list';
 import SearchProgress from './search_progress';
 
@@ -54,11 +53,7 @@ function SearchContent({session, onOpenResult}) {
   const {error, results} = session;
 
   if (error !== null) {
-    return (
-      <EmptyState icon={ExclamationTriangleIcon} {...describeError(error)}>
-        <Button label="Try again" onPress={() => session.refreshResults()} />
-      </EmptyState>
-    );
+    return <ErrorState error={error} onRetry={session.refreshResults} />;
   }
   if (results === null) {
     return session.isSearching && session.queryText !== '' ? (

@@ -2,16 +2,11 @@ import {reaction} from 'mobx';
 import {useEffect} from 'react';
 import {useStore} from '../../components/app_context';
 import {openReader} from '../../components/reader/open_reader';
-import {SHEET_ROUTE_OPTIONS} from '../stacks/route_options';
+import {isSheetRouteFocused} from '../../components/sheets/sheet_route';
 
 const SHEET_OPEN_NOTICE = {
   message: 'Your reminder will open when you finish here.',
 };
-
-function isSheetRouteFocused(navigationRef) {
-  const {presentation} = navigationRef.getCurrentOptions() ?? {};
-  return presentation === SHEET_ROUTE_OPTIONS.presentation;
-}
 
 function openPendingNotification(navigationRef, store) {
   const {library, notices, reminders, restore} = store;

@@ -1,7 +1,8 @@
+import {SHEET_PRESENTATION} from '../../components/sheets/sheet_route';
+
 /** For a route that draws a Sheet, which runs its own animation over the screen below. */
 export const SHEET_ROUTE_OPTIONS = {
-  // 'transparentModal' would cover the recording bar on iOS.
-  presentation: 'containedTransparentModal',
+  presentation: SHEET_PRESENTATION,
   animation: 'none',
   gestureEnabled: false,
   contentStyle: {backgroundColor: 'transparent'},

@@ -1,15 +1,10 @@
-import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
-import Button from '../../components/common/button';
-import EmptyState from '../../components/common/empty_state';
+import ErrorState from '../../components/common/error_state';
 import Screen from '../../components/common/screen';
-import {describeError} from '../../utils/error_messages';
 
 export default function FatalErrorScreen({error, onRetry}) {
   return (
     <Screen>
-      <EmptyState icon={ExclamationTriangleIcon} {...describeError(error)}>
-        <Button label="Try again" onPress={() => onRetry()} />
-      </EmptyState>
+      <ErrorState error={error} onRetry={onRetry} />
     </Screen>
   );
 }

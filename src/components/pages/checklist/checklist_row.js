@@ -3,6 +3,7 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {PAGE_PADDING, RADIUS} from '../../../theme/metrics';
+import {RIGHT_TO_LEFT_TEXT_STYLE} from '../../../theme/typography';
 import {createStylesHook} from '../../../theme/use_theme';
 import {isBlankText} from '../../../utils/checklist_items';
 import {isRightToLeftText} from '../../../utils/text_direction';
@@ -121,7 +122,7 @@ const useStyles = createStylesHook(({colors}) => ({
   draggedRow: {backgroundColor: colors.surfaceRaised},
   text: {flex: 1},
   doneText: {textDecorationLine: 'line-through'},
-  rightToLeftText: {textAlign: 'right', writingDirection: 'rtl'},
+  rightToLeftText: RIGHT_TO_LEFT_TEXT_STYLE,
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
