@@ -1,5 +1,5 @@
 /** Rejects a file that Android's FileProvider does not cover. */
-export async function readSharedFile(fileSystem, path) {
+async function readSharedFile(fileSystem, path) {
   const sharedDirectories = [
     `${fileSystem.cacheDirectory}/`,
     `${fileSystem.dataDirectory}/backups/`,

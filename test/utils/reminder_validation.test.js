@@ -1,4 +1,4 @@
-import {validateField} from '../../src/utils/error_messages';
+import {validateField} from '../../src/utils/field_validation';
 import {parseReminder} from '../../src/utils/reminder_validation';
 import {DAILY_REVIEW} from '../fixtures/reminder_descriptions';
 

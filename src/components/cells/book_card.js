@@ -7,20 +7,13 @@ import BookCover from '../common/book_cover';
 import Touchable from '../common/touchable';
 
 /** A book's cover, name and one line of `detail` on its tint. `accessory` is a trailing control. */
-export default function BookCard({
-  book,
-  detail,
-  accessory,
-  style,
-  ...touchableProps
-}) {
+export default function BookCard({book, detail, accessory, ...touchableProps}) {
   const theme = useTheme();
   return (
     <View
       style={[
         styles.card,
         {backgroundColor: getBookRowColor(theme, book.color)},
-        style,
       ]}>
       <Touchable
         {...touchableProps}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {validateField} from '../../utils/error_messages';
+import {validateField} from '../../utils/field_validation';
 
 /**
  * State for a TextField that `parseText` validates by throwing an AppError. The

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING} from '../../theme/metrics';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import {createStylesHook} from '../../theme/use_theme';
-import {validateField} from '../../utils/error_messages';
+import {validateField} from '../../utils/field_validation';
 import {parsePageIndex} from '../../utils/page_numbers';
 import AppText from '../common/app_text';
 import AppTextInput from '../common/app_text_input';

@@ -1,6 +1,6 @@
 import {getISODay} from 'date-fns/getISODay';
 import {useState} from 'react';
-import {validateField} from '../../utils/error_messages';
+import {validateField} from '../../utils/field_validation';
 import {parseWholeNumber} from '../../utils/numbers';
 import {
   assertFutureOccurrence,

@@ -18,7 +18,6 @@ import {useShowSheet} from './sheet_host';
 export default function EditorSheet({
   ref,
   title,
-  saveLabel = 'Save',
   hasChanges,
   onSave,
   deleteLabel,
@@ -81,7 +80,7 @@ export default function EditorSheet({
       right={
         <Button
           variant="text"
-          label={saveLabel}
+          label="Save"
           maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={submitForm}
           style={styles.saveButton}

@@ -18,7 +18,7 @@ const MESSAGES = {
 const STORAGE_FULL_PATTERN =
   /disk is full|ENOSPC|no space left|NSCocoaErrorDomain:640/i;
 
-export function isStorageFullError(error) {
+function isStorageFullError(error) {
   return STORAGE_FULL_PATTERN.test(`${error.code} ${error.message}`);
 }
 
@@ -29,15 +29,6 @@ export function describeError(error) {
   }
   const getDescription = MESSAGES[error.code] ?? MESSAGES.UNEXPECTED;
   return getDescription(error.details);
-}
-
-/** Runs a parser and returns `{value}`, or `{errorMessage}` for a form field. */
-export function validateField(parseInput, input) {
-  try {
-    return {value: parseInput(input)};
-  } catch (error) {
-    return {errorMessage: describeError(error).message};
-  }
 }
 
 /** Describes a failed autosave, which keeps the edit and retries by itself. */
