@@ -21,10 +21,10 @@ export default function ControlPanel({services}) {
     permissions,
   } = services;
 
-  async function resetDevice(search) {
+  async function resetDevice(queryString) {
     await Promise.all([database.deleteDatabase(), fileSystem.deleteAllFiles()]);
     localStorage.clear();
-    location.assign(`/${search}`);
+    location.assign(`/${queryString}`);
   }
 
   // On a phone, a permission changes in Settings, and the app then returns to the foreground.

@@ -10,7 +10,7 @@ function getPickerOptions() {
     mediaType: 'photo',
     assetRepresentationMode: 'compatible',
     // iOS labels every unknown format as JPEG, and converts it only below 1.
-    // Android converts HEIC regardless, and below 1 would re-encode every picture.
+    // Android converts HEIC regardless, and below 1 would re-encode every image.
     quality: Platform.OS === 'ios' ? 0.9 : 1,
   };
 }
@@ -49,7 +49,7 @@ export function createImagePicker(fileSystem) {
       .map(name => `${fileSystem.cacheDirectory}/${name}`);
   }
 
-  // On Android the library copies each picture twice, and reports only one copy.
+  // On Android the library copies each image twice, and reports only one copy.
   async function removeAndroidCopies(retainedPaths) {
     for (const path of await listAndroidCopies()) {
       if (!retainedPaths.includes(path)) {

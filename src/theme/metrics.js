@@ -14,5 +14,5 @@ export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const SHADOWS = {
   floating: '0 6px 16px rgba(0, 0, 0, 0.2)',
-  lifted: '0 10px 24px rgba(0, 0, 0, 0.26)',
+  dragged: '0 10px 24px rgba(0, 0, 0, 0.26)',
 };

@@ -60,7 +60,7 @@ export function createFileTitle(kind, name, usedTitles) {
 
 /**
  * iOS selects a decoder by the extension. `mimeType` takes precedence, because
- * `name` may have no extension, or that of a picture before its conversion.
+ * `name` may have no extension, or that of an image before its conversion.
  */
 export function getStorageExtension(kind, {name, mimeType}) {
   if (kind === 'pdf') {

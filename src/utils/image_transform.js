@@ -1,11 +1,11 @@
-// A transform is `{scale, x, y}`: the picture is scaled about its center, then
+// A transform is `{scale, x, y}`: the image is scaled about its center, then
 // translated. Sizes are `{width, height}`. These functions run on the UI thread.
 
 export const FITTED_TRANSFORM = {scale: 1, x: 0, y: 0};
 
 const MAX_SCALE = 5;
 
-/** Returns the size at which the whole picture fits `viewport`. */
+/** Returns the size at which the whole image fits `viewport`. */
 function getFittedSize(imageSize, viewport) {
   'worklet';
   const ratio = Math.min(
@@ -45,10 +45,10 @@ export function scaleImage(transform, factor, focalPoint, sizes) {
     viewport.height / height,
   );
   const scale = Math.max(1, Math.min(transform.scale * factor, maxScale));
-  const growth = scale / transform.scale - 1;
+  const relativeScaleChange = scale / transform.scale - 1;
   const change = {
-    x: (transform.x + viewport.width / 2 - focalPoint.x) * growth,
-    y: (transform.y + viewport.height / 2 - focalPoint.y) * growth,
+    x: (transform.x + viewport.width / 2 - focalPoint.x) * relativeScaleChange,
+    y: (transform.y + viewport.height / 2 - focalPoint.y) * relativeScaleChange,
   };
   return translateImage({...transform, scale}, change, sizes);
 }

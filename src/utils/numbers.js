@@ -11,7 +11,7 @@ export function sumNumbers(numbers) {
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Parses typed digits, in any width. Returns null for any other text. */
-export function parseWholeNumber(text) {
+export function parseNonNegativeInteger(text) {
   const digits = text
     .normalize('NFKC')
     .replace(ARABIC_INDIC_DIGITS, digit => digit.codePointAt(0) % 16)

@@ -4,7 +4,7 @@ import {
   translateImage,
 } from '../../src/utils/image_transform';
 
-// The fitted picture is 400 x 200.
+// The fitted image is 400 x 200.
 const SIZES = {
   imageSize: {width: 2000, height: 1000},
   viewport: {width: 400, height: 800},
@@ -19,7 +19,7 @@ test('scaleImage keeps the focal point fixed', () => {
   });
 });
 
-test('scaleImage stops at the fitted, centered picture', () => {
+test('scaleImage stops at the fitted, centered image', () => {
   expect(scaleImage({scale: 2, x: 150, y: 0}, 0.1, CENTER, SIZES)).toEqual({
     scale: 1,
     x: 0,
@@ -37,13 +37,13 @@ test('scaleImage enlarges a long screenshot until it fills the width', () => {
   expect(scaleImage(FITTED_TRANSFORM, 50, CENTER, sizes).scale).toBe(10);
 });
 
-test('translateImage stops at the edge of the picture', () => {
+test('translateImage stops at the edge of the image', () => {
   const transform = {scale: 2, x: 0, y: 0};
 
   expect(translateImage(transform, {x: 900, y: 0}, SIZES).x).toBe(200);
 });
 
-test('translateImage keeps an axis centered while the picture fits on it', () => {
+test('translateImage keeps an axis centered while the image fits on it', () => {
   const transform = {scale: 2, x: 0, y: 0};
 
   expect(translateImage(transform, {x: 0, y: 90}, SIZES).y).toBe(0);

@@ -36,7 +36,7 @@ function Thumbnail({attachments, filePath}) {
   return (
     <Image
       source={{uri}}
-      // Android would otherwise decode the picture at its full size.
+      // Android would otherwise decode the image at its full size.
       resizeMethod="resize"
       accessibilityIgnoresInvertColors
       onError={({nativeEvent}) => reportReadError(nativeEvent.error)}

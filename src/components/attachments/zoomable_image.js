@@ -18,10 +18,10 @@ const DOUBLE_TAP_MAX_DISTANCE = 24;
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const TIMING = {duration: 300, easing: Easing.out(Easing.cubic)};
 
-// Android decodes a picture at the size of its view times this.
+// Android decodes an image at the size of its view times this.
 const DECODE_SIZE_MULTIPLIER = 2;
 
-/** Fits the picture to its parent, with pinch, pan and double tap. */
+/** Fits the image to its parent, with pinch, pan and double tap. */
 export default function ZoomableImage({uri, label, imageSize, onError}) {
   const viewport = useSharedValue({width: 1, height: 1});
   const scale = useSharedValue(1);

@@ -14,7 +14,7 @@ import PlaybackControls from './playback_controls';
 import SeekBar from './seek_bar';
 import ZoomedText from './zoomed_text';
 
-/** No sound outlives its controls. The player keeps the position for the next time. */
+/** Stops `filePath` when its card is hidden or unmounted. The player keeps its position. */
 function useStopWhenHidden(filePath, isVisible) {
   const {player} = useStore();
   const isFocused = useIsFocused();

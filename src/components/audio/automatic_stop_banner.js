@@ -25,7 +25,7 @@ const EXPLANATIONS = {
   },
 };
 
-/** Says why a recording ended. It stays until answered, since nobody may be looking. */
+/** Explains `automaticStop.reason`. It has no timeout, because the app may be in the background. */
 export default function AutomaticStopBanner({automaticStop}) {
   const {recorder} = useStore();
   return (

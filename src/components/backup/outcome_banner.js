@@ -13,7 +13,7 @@ function describeResult({counts, missingFileCount}) {
     : `${summary} ${formatCount(missingFileCount, 'file wasn’t', 'files weren’t')} in the backup and will show as “File missing”.`;
 }
 
-/** Why the last backup or restore failed, or what the last restore brought back. */
+/** The error of the last backup or restore, or the result of the last restore. */
 function OutcomeBanner() {
   const navigation = useNavigation();
   const {backup, restore} = useStore();

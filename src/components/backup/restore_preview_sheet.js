@@ -13,12 +13,12 @@ import CountGrid from './count_grid';
 
 function describeReplacement(libraryCounts) {
   if (libraryCounts?.books > 0) {
-    const books = formatCount(libraryCounts.books, 'book');
-    const pages = formatCount(libraryCounts.pages, 'page');
-    const reminders = formatCount(libraryCounts.reminders, 'reminder');
+    const bookCountText = formatCount(libraryCounts.books, 'book');
+    const pageCountText = formatCount(libraryCounts.pages, 'page');
+    const reminderCountText = formatCount(libraryCounts.reminders, 'reminder');
     return libraryCounts.reminders > 0
-      ? `This replaces the ${books}, ${pages} and ${reminders} now on this phone.`
-      : `This replaces the ${books} and ${pages} now on this phone.`;
+      ? `This replaces the ${bookCountText}, ${pageCountText} and ${reminderCountText} now on this phone.`
+      : `This replaces the ${bookCountText} and ${pageCountText} now on this phone.`;
   }
   return libraryCounts?.categories === 0 && libraryCounts.reminders === 0
     ? 'There are no notes on this phone, so nothing will be lost.'

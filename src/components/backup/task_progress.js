@@ -5,7 +5,7 @@ import AppText from '../common/app_text';
 import Button from '../common/button';
 import ProgressBar from '../common/progress_bar';
 
-/** Takes the place of the button that started `task`, a CancellableTask, at the same height. */
+/** Replaces the button that started `task`, a CancellableTask, at the same height. */
 function TaskProgress({label, task}) {
   return (
     <View style={styles.container}>

@@ -47,7 +47,7 @@ export default function Button({
   );
 }
 
-const TEXT_BUTTON = {
+const TEXT_BUTTON_STYLE = {
   minHeight: MIN_TOUCH_SIZE,
   paddingHorizontal: 0,
   paddingVertical: 0,
@@ -74,7 +74,7 @@ const useStyles = createStylesHook(({colors}) => ({
     borderColor: colors.border,
   },
   destructive: {backgroundColor: colors.dangerFill},
-  text: TEXT_BUTTON,
-  secondaryText: TEXT_BUTTON,
-  destructiveText: TEXT_BUTTON,
+  text: TEXT_BUTTON_STYLE,
+  secondaryText: TEXT_BUTTON_STYLE,
+  destructiveText: TEXT_BUTTON_STYLE,
 }));

@@ -20,7 +20,7 @@ export default function EmptyState({
       contentContainerStyle={styles.scrollContent}>
       <View style={styles.column}>
         {!isCompactHeight && (
-          <View style={styles.picture}>
+          <View style={styles.illustration}>
             {illustration ?? <IconBadge icon={icon} size={80} />}
           </View>
         )}
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   column: {width: '100%', maxWidth: 340, alignItems: 'center'},
-  picture: {marginBottom: SPACING.lg},
+  illustration: {marginBottom: SPACING.lg},
   title: {marginBottom: SPACING.sm},
   actions: {
     alignSelf: 'stretch',

@@ -9,7 +9,7 @@ import {useStableCallback} from './use_stable_callback';
 
 export const DRAG_LONG_PRESS_MS = 300;
 
-const LIFTED_SCALE = 1.03;
+const DRAGGED_SCALE = 1.03;
 const DROP_SPRING = {duration: 150, dampingRatio: 1, mass: 1};
 
 // Without a threshold, the list's pan gesture also takes row swipes and page turns.
@@ -19,7 +19,7 @@ function getRowKey(row) {
   return row.id;
 }
 
-function LiftedRow({isDragging, style, onDragStop, children}) {
+function DraggableRow({isDragging, style, onDragStop, children}) {
   // A change to the rows stops a drag without calling onDragEnd.
   useLayoutEffect(
     () => (isDragging ? onDragStop : undefined),
@@ -27,11 +27,11 @@ function LiftedRow({isDragging, style, onDragStop, children}) {
   );
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [
-      {scale: withTiming(isDragging ? LIFTED_SCALE : 1, {duration: 120})},
+      {scale: withTiming(isDragging ? DRAGGED_SCALE : 1, {duration: 120})},
     ],
   }));
   return (
-    <Animated.View style={[style, isDragging && styles.lifted, scaleStyle]}>
+    <Animated.View style={[style, isDragging && styles.dragged, scaleStyle]}>
       <IsDraggedContext value={isDragging}>{children}</IsDraggedContext>
     </Animated.View>
   );
@@ -110,7 +110,7 @@ export default function SortableList({
 
   const renderItem = useCallback(
     ({item, getIndex, drag, isActive}) => (
-      <LiftedRow
+      <DraggableRow
         isDragging={isActive}
         style={rowStyle}
         onDragStop={handleDragStop}>
@@ -129,7 +129,7 @@ export default function SortableList({
             },
           ],
         })}
-      </LiftedRow>
+      </DraggableRow>
     ),
     [handleDragStop, renderRow, reportMove, rowStyle],
   );
@@ -162,5 +162,5 @@ export default function SortableList({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  lifted: {borderRadius: RADIUS.card, boxShadow: SHADOWS.lifted},
+  dragged: {borderRadius: RADIUS.card, boxShadow: SHADOWS.dragged},
 });

@@ -9,19 +9,19 @@ const BUTTON_SIZE = 52;
 const BUTTON_SPACING = 10;
 
 /**
- * Swipes left to reveal round buttons. Each action is
+ * Swipes left to show round buttons. Each action is
  * `{label, icon, onPress, isDestructive?}`. Pass the same actions to
  * `getAccessibilityActionProps` on the row, for users who cannot swipe.
  */
 export default function SwipeableRow({actions, isEnabled = true, children}) {
   const styles = useStyles();
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [areActionsVisible, setAreActionsVisible] = useState(false);
   const width = actions.length * (BUTTON_SIZE + BUTTON_SPACING);
 
   function renderActions(progress, translation, swipeable) {
     return (
       <View style={[styles.actions, {width}]}>
-        {isRevealed &&
+        {areActionsVisible &&
           actions.map(({label, icon, onPress, isDestructive}) => (
             <IconButton
               key={label}
@@ -46,8 +46,8 @@ export default function SwipeableRow({actions, isEnabled = true, children}) {
       rightThreshold={SPACING.xxl}
       containerStyle={styles.container}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}>
+      onSwipeableOpenStartDrag={() => setAreActionsVisible(true)}
+      onSwipeableClose={() => setAreActionsVisible(false)}>
       {children}
     </Swipeable>
   );

@@ -4,7 +4,7 @@ import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import BookmarkIcon from 'react-native-heroicons/solid/BookmarkIcon';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook, useTheme} from '../../theme/use_theme';
-import {getLastPageNumber} from '../../utils/page_numbers';
+import {getLastReadPageNumber} from '../../utils/page_numbers';
 import {useStore} from '../app_context';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
@@ -21,10 +21,10 @@ function ContinueRow() {
     return null;
   }
 
-  const position = `${book.name}, page ${getLastPageNumber(book)}`;
+  const positionText = `${book.name}, page ${getLastReadPageNumber(book)}`;
   return (
     <Touchable
-      label={`Continue ${position}`}
+      label={`Continue ${positionText}`}
       onPress={() => openReader(navigation, {bookId: book.id})}
       style={styles.row}>
       <BookmarkIcon size={18} color={colors.accentText} />
@@ -35,8 +35,8 @@ function ContinueRow() {
         variant="detail"
         numberOfLines={1}
         ellipsizeMode="middle"
-        style={styles.position}>
-        {position}
+        style={styles.positionText}>
+        {positionText}
       </AppText>
       <ChevronRightIcon size={16} color={colors.accentText} strokeWidth={2.2} />
     </Touchable>
@@ -55,5 +55,5 @@ const useStyles = createStylesHook(({colors}) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.accentSurface,
   },
-  position: {flex: 1},
+  positionText: {flex: 1},
 }));

@@ -4,7 +4,7 @@ import {createStylesHook, useTheme} from '../../theme/use_theme';
 
 export const THUMBNAIL_HEIGHT = 60;
 
-function MiniatureText({style, ...textProps}) {
+function ThumbnailText({style, ...textProps}) {
   const styles = useStyles();
   return (
     <Text
@@ -15,11 +15,11 @@ function MiniatureText({style, ...textProps}) {
   );
 }
 
-function NoteMiniature({summary}) {
-  return <MiniatureText>{summary.excerpt}</MiniatureText>;
+function NoteContent({summary}) {
+  return <ThumbnailText>{summary.excerpt}</ThumbnailText>;
 }
 
-function VoiceMiniature() {
+function VoiceContent() {
   const {colors} = useTheme();
   const styles = useStyles();
   return (
@@ -29,39 +29,39 @@ function VoiceMiniature() {
   );
 }
 
-function ChecklistMiniature({summary}) {
+function ChecklistContent({summary}) {
   const styles = useStyles();
   return summary.firstItems.map(({text, done}, index) => (
     <View key={index} style={styles.item}>
       <View style={[styles.checkbox, done ? styles.checkedCheckbox : null]} />
-      <MiniatureText numberOfLines={1} style={styles.itemText}>
+      <ThumbnailText numberOfLines={1} style={styles.itemText}>
         {text}
-      </MiniatureText>
+      </ThumbnailText>
     </View>
   ));
 }
 
-const MINIATURES_BY_TYPE = {
-  note: NoteMiniature,
-  voice: VoiceMiniature,
-  checklist: ChecklistMiniature,
+const CONTENT_COMPONENTS = {
+  note: NoteContent,
+  voice: VoiceContent,
+  checklist: ChecklistContent,
 };
 
-/** The start of a page's content in miniature. It is blank while `summary` is undefined. */
+/** The start of a page's content, scaled down. It is blank while `summary` is undefined. */
 export default function PageThumbnail({summary, bookColor}) {
   const styles = useStyles();
-  const Miniature = MINIATURES_BY_TYPE[summary?.type];
+  const Content = CONTENT_COMPONENTS[summary?.type];
   return (
     <View aria-hidden style={styles.thumbnail}>
       <View style={[styles.spine, {backgroundColor: bookColor}]} />
       {summary && (
         <View style={styles.content}>
           {Boolean(summary.title) && (
-            <MiniatureText numberOfLines={2} style={styles.title}>
+            <ThumbnailText numberOfLines={2} style={styles.title}>
               {summary.title}
-            </MiniatureText>
+            </ThumbnailText>
           )}
-          <Miniature summary={summary} />
+          <Content summary={summary} />
         </View>
       )}
     </View>

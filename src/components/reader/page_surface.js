@@ -14,12 +14,12 @@ export const PAGE_AREA_STYLE = {flex: 1, marginHorizontal: 10};
 /** Widths of the spine's shading and of the stacked page edges. Content sits between them. */
 export const PAGE_CONTENT_INSETS = {marginLeft: 10, marginRight: 6};
 
-/** The paper: shaded at the spine, with the edges of the pages beneath it. */
+/** The background of a page: shaded at the spine, with the edges of the pages beneath it. */
 export default function PageSurface({children}) {
   const styles = useStyles();
   return (
     <View style={styles.surface}>
-      <View style={styles.clip}>
+      <View style={styles.clippedArea}>
         <View style={styles.spineShading} />
         <View style={styles.pageEdges} />
         <View style={styles.content}>{children}</View>
@@ -35,7 +35,7 @@ const useStyles = createStylesHook(({colors, isDark}) => ({
     backgroundColor: colors.pageBackground,
     boxShadow: '0 0 0 0.5px rgba(0, 0, 0, 0.12), 0 3px 10px rgba(0, 0, 0, 0.1)',
   },
-  clip: {...PAGE_CORNERS, flex: 1, overflow: 'hidden'},
+  clippedArea: {...PAGE_CORNERS, flex: 1, overflow: 'hidden'},
   spineShading: {
     position: 'absolute',
     top: -10,

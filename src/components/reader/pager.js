@@ -30,7 +30,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.15;
 /**
  * Shows `itemKeys[currentIndex]` and mounts its two neighbors. A swipe runs on
  * the UI thread and renders nothing until it calls `onIndexChange`.
- * `renderItem(key, isCurrent, index)` returns the content of one sheet of paper.
+ * `renderItem(key, isCurrent, index)` returns the content of one page.
  */
 export default function Pager({
   itemKeys,

@@ -21,7 +21,7 @@ export default function PagerItem({
   const isMotionReduced = useReducedMotion();
 
   const pageStyle = useAnimatedStyle(() => {
-    // -1 while the page waits underneath, 0 on show, and 1 once it has turned.
+    // -1 for the next page, 0 for the current one, and 1 once it has turned.
     const progress = position.value - index;
     const turnProgress = Math.max(progress, 0);
     const slideProgress = isMotionReduced ? progress : turnProgress;

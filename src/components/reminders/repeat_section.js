@@ -1,6 +1,6 @@
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/metrics';
-import {parseWholeNumber} from '../../utils/numbers';
+import {parseNonNegativeInteger} from '../../utils/numbers';
 import AppText from '../common/app_text';
 import ChipGroup from '../common/chip_group';
 import FormSection from '../common/form_section';
@@ -20,7 +20,7 @@ function WeeklyOptions({draft, onChange}) {
 }
 
 function MonthlyOptions({draft, isInvalid, onChange}) {
-  const monthDay = parseWholeNumber(draft.monthDayText);
+  const monthDay = parseNonNegativeInteger(draft.monthDayText);
   return (
     <>
       <NumberField
@@ -45,7 +45,9 @@ function IntervalOptions({draft, isInvalid, onChange}) {
     <NumberField
       label="Days between reminders"
       prefix="Every"
-      suffix={parseWholeNumber(draft.intervalDaysText) === 1 ? 'day' : 'days'}
+      suffix={
+        parseNonNegativeInteger(draft.intervalDaysText) === 1 ? 'day' : 'days'
+      }
       value={draft.intervalDaysText}
       isInvalid={isInvalid}
       onChangeText={intervalDaysText => onChange({intervalDaysText})}

@@ -1,7 +1,7 @@
 import {getISODay} from 'date-fns/getISODay';
 import {useState} from 'react';
 import {validateField} from '../../utils/field_validation';
-import {parseWholeNumber} from '../../utils/numbers';
+import {parseNonNegativeInteger} from '../../utils/numbers';
 import {
   assertFutureOccurrence,
   parseReminderLabel,
@@ -38,8 +38,8 @@ export function useReminderForm(reminder, nowMs) {
   const draft = createDraft(reminder, edits);
   const fields = {
     ...draft,
-    monthDay: parseWholeNumber(draft.monthDayText),
-    intervalDays: parseWholeNumber(draft.intervalDaysText),
+    monthDay: parseNonNegativeInteger(draft.monthDayText),
+    intervalDays: parseNonNegativeInteger(draft.intervalDaysText),
   };
 
   const {value: rule, errorMessage: repeatError} = validateField(

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
 import PencilIcon from 'react-native-heroicons/outline/PencilIcon';
-import {getLastPageNumber} from '../../utils/page_numbers';
+import {getLastReadPageNumber} from '../../utils/page_numbers';
 import {useStore} from '../app_context';
 import BookCard from '../cells/book_card';
 import {getAccessibilityActionProps} from '../common/accessibility_actions';
@@ -15,10 +15,10 @@ function QueueRow({book, isDragging, startDrag, moveActions}) {
   const navigation = useNavigation();
   const {library, revisionQueue} = useStore();
   const categoryName = library.getCategory(book.categoryId)?.name;
-  const position =
+  const positionText =
     book.pageCount === 0
       ? 'No pages'
-      : `Page ${getLastPageNumber(book)} of ${book.pageCount}`;
+      : `Page ${getLastReadPageNumber(book)} of ${book.pageCount}`;
 
   const swipeActions = [
     {
@@ -38,7 +38,7 @@ function QueueRow({book, isDragging, startDrag, moveActions}) {
     <SwipeableRow actions={swipeActions} isEnabled={!isDragging}>
       <BookCard
         book={book}
-        detail={`${categoryName} · ${position}`}
+        detail={`${categoryName} · ${positionText}`}
         accessory={
           <DragHandle
             label={`Reorder ${book.name}`}

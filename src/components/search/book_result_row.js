@@ -16,17 +16,17 @@ function BookResultRow({result, onPress}) {
     return null;
   }
   const categoryName = library.getCategory(book.categoryId).name;
-  const pageCount = formatCount(book.pageCount, 'page');
+  const pageCountText = formatCount(book.pageCount, 'page');
   return (
     <ResultRow
-      label={`${book.name}, book in ${categoryName}, ${pageCount}`}
+      label={`${book.name}, book in ${categoryName}, ${pageCountText}`}
       onPress={() => onPress(result)}
       style={styles.row}>
       <BookCover name={book.name} color={book.color} width={36} />
       <View style={styles.text}>
         <MarkedText variant="row" segments={result.title} />
         <AppText variant="caption" color="textSecondary">
-          {categoryName} · {pageCount}
+          {categoryName} · {pageCountText}
         </AppText>
       </View>
     </ResultRow>

@@ -8,7 +8,7 @@ import BookResultRow from './book_result_row';
 import PageResultRow from './page_result_row';
 
 // FlashList would otherwise follow a row that the next query ranks lower.
-const POSITION_TRACKING = {disabled: true};
+const NO_SCROLL_ANCHORING = {disabled: true};
 
 /** "3 pages", "1 book and 3 pages", "3 pages in Biology". */
 function formatSummary({books, pageCount}, bookName) {
@@ -62,7 +62,7 @@ export default function ResultList({
           {formatSummary(results, bookName)}
         </AppText>
       }
-      maintainVisibleContentPosition={POSITION_TRACKING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}

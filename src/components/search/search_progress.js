@@ -5,7 +5,7 @@ import EmptyState from '../common/empty_state';
 
 const APPEARANCE_DELAY_MS = 400;
 
-/** Appears after a delay, so that it does not flash before a fast reply. */
+/** Appears after a delay, so that it does not flash during a fast search. */
 export default function SearchProgress() {
   const {colors} = useTheme();
   const [isVisible, setIsVisible] = useState(false);

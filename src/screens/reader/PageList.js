@@ -27,7 +27,7 @@ function PageListScreen({navigation}) {
   async function addPage() {
     const type = await choosePageType();
     if (type !== undefined) {
-      // A new note takes the focus, for which the reader must be on show.
+      // A new note takes the focus, for which the reader must be visible.
       navigation.goBack();
       await book.addPage(type);
     }

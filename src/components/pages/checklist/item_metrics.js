@@ -7,7 +7,7 @@ const CHECKBOX_MARGIN = 12;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.48;
 
 export const SEPARATOR_HEIGHT = 1;
-/** Room for a dragged row to scale up. The controls at its ends extend into it. */
+/** Space for a dragged row to scale up. The controls at its ends extend into it. */
 export const ROW_MARGIN = 7;
 
 /** An item's text and its input share this style, so the text stays in position when editing starts. */

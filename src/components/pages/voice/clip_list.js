@@ -12,7 +12,7 @@ function ClipList({page, banner, isCurrent, isReadOnly}) {
   const rowCount = clips.length + (banner ? 1 : 0);
   const measuredRowCountRef = useRef(clips.length);
 
-  function revealAddedRow(contentWidth, contentHeight) {
+  function scrollToAddedRow(contentWidth, contentHeight) {
     if (rowCount > measuredRowCountRef.current) {
       listRef.current.scrollToOffset({offset: contentHeight});
     }
@@ -39,7 +39,7 @@ function ClipList({page, banner, isCurrent, isReadOnly}) {
       ListFooterComponent={banner}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={revealAddedRow}
+      onContentSizeChange={scrollToAddedRow}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

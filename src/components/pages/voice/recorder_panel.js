@@ -12,7 +12,7 @@ import AppText from '../../common/app_text';
 import LevelMeter from './level_meter';
 import RecordButton from './record_button';
 
-/** In a shorter window, a stacked panel would leave no room for the clips. */
+/** In a shorter window, a stacked panel would leave no space for the clips. */
 const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 function getHint(isRecordingHere, isRecordingElsewhere) {

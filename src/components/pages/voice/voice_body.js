@@ -26,7 +26,7 @@ function useReportVisiblePage(pageId, hasControls) {
 /** A voice page. With `isReadOnly`, its clips play but nothing is recorded or deleted. */
 function VoiceBody({page, isCurrent, isReadOnly}) {
   const {recorder} = useStore();
-  const isCompact = useIsCompactHeight();
+  const isCompactHeight = useIsCompactHeight();
   useReportVisiblePage(page.id, isCurrent && !isReadOnly);
 
   const isEmpty = page.voice.clips.length === 0;
@@ -52,7 +52,7 @@ function VoiceBody({page, isCurrent, isReadOnly}) {
         />
       );
     }
-    if (isEmpty && !isCompact) {
+    if (isEmpty && !isCompactHeight) {
       return <MicrophoneDenied pageId={page.id} />;
     }
     return (
@@ -66,13 +66,13 @@ function VoiceBody({page, isCurrent, isReadOnly}) {
   }
 
   return (
-    <View style={[styles.body, isCompact && styles.compactBody]}>
+    <View style={[styles.body, isCompactHeight && styles.compactBody]}>
       {renderContent()}
       {!isReadOnly && !isDenied && (
         <RecorderPanel
           pageId={page.id}
           isCurrent={isCurrent}
-          style={isCompact && styles.sidePanel}
+          style={isCompactHeight && styles.sidePanel}
         />
       )}
     </View>
