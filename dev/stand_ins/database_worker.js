@@ -1,6 +1,7 @@
 import {expose} from 'comlink';
 import initializeSqlite from '/vendor/sqlite/sqlite3.mjs';
 import {executeStatement} from '../../test/fakes/sql_execution';
+import {acquireWebLock} from '../web_lock';
 
 // sqlite-wasm warns that its other VFS, which is not used here, needs cross-origin isolation.
 globalThis.sqlite3ApiConfig = {warn: console.debug};
@@ -11,12 +12,7 @@ let connection = null;
 
 /** The worker of a reloaded page can outlive it, and still hold the file handles. */
 function waitForPreviousWorker() {
-  return new Promise(resolve => {
-    navigator.locks.request(
-      'notebook-pages-database',
-      () => new Promise(() => resolve()),
-    );
-  });
+  return acquireWebLock('notebook-pages-database');
 }
 
 expose({
