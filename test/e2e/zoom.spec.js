@@ -128,3 +128,25 @@ test('two quick presses on a player button both count and keep the zoom', async 
     '19.5px',
   );
 });
+
+test('zooming far down a long note keeps the first visible paragraph on show', async ({
+  page,
+}) => {
+  const html = Array.from(
+    {length: 150},
+    (_, index) => `<p>Line ${index}: ${'word '.repeat(index % 20)}</p>`,
+  ).join('');
+  await launchReader(page, describePages([{html}]));
+  const paragraph = page.getByText(/^Line 100:/);
+  await getReadingView(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(paragraph).toBeAttached({timeout: 300});
+  }).toPass({intervals: [0]});
+  await paragraph.evaluate(element => element.scrollIntoView());
+
+  await pinchAt(page, PAGE_CENTER, 100, 220);
+
+  await expect(paragraph).not.toHaveCSS('font-size', '17px');
+  await expect(paragraph).toBeInViewport();
+});
