@@ -1,4 +1,5 @@
 import './browser_setup';
+import './sideways_swipes';
 import {createRoot} from 'react-dom/client';
 import {listCategories} from '../src/database/category_repository';
 import {getDatabase} from '../src/database/database';
