@@ -59,7 +59,12 @@ const Backup = CancellableTask.named('Backup')
     const {database, documentPicker, mediaStorage, shareSheet} = services;
 
     async function writeArchive(task) {
-      const {autosave, player, recorder, settings} = getStores(self);
+      const {autosave, notices, player, recorder, settings} = getStores(self);
+      if (recorder.isRecording) {
+        notices.showNotice({
+          message: 'Recording stopped, so that the backup includes it',
+        });
+      }
       await recorder.stopRecording();
       // An unfinished clip would be backed up with a duration of 0.
       await recorder.recoverUnfinishedClips();
