@@ -9,6 +9,7 @@ import {
   StoreContext,
   useStore,
 } from '../components/app_context';
+import NoticeLifetime from '../components/common/notice_lifetime';
 import {getRootStore} from '../stores/RootStore';
 import {createStylesHook, ThemeProvider, useTheme} from '../theme/use_theme';
 import RootStack from './stacks/RootStack';
@@ -70,6 +71,7 @@ export default function App({services}) {
             <StoreContext value={getRootStore(services)}>
               <ThemedRoot>
                 <AppContent />
+                <NoticeLifetime />
               </ThemedRoot>
             </StoreContext>
           </ServicesContext>

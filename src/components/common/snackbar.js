@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -17,25 +16,12 @@ import AppText from './app_text';
 import IconButton from './icon_button';
 import Touchable from './touchable';
 
-const DISPLAY_DURATION_MS = 7000;
-
 /** Shows the current notice below the header, where the keyboard cannot cover it. */
 function Snackbar() {
   const {notices} = useStore();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const notice = notices.current;
-
-  useEffect(() => {
-    if (!notice) {
-      return undefined;
-    }
-    AccessibilityInfo.announceForAccessibility(
-      [notice.title, notice.message].filter(Boolean).join('. '),
-    );
-    const timer = setTimeout(notices.dismissNotice, DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [notice, notices]);
 
   if (!notice) {
     return null;
