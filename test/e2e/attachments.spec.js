@@ -3,6 +3,7 @@ import {
   describeLink,
   describeMissingFile,
 } from '../fixtures/attachments';
+import {describeStarredBook} from '../fixtures/library_descriptions';
 import {
   callService,
   closeSheetWith,
@@ -184,9 +185,8 @@ test('revision mode shows chips with no add, edit or delete control', async ({
   page,
 }) => {
   const pages = [{html: '<p>Text</p>', attachments: [describeLink('A')]}];
-  const books = [{name: 'Biology', isStarred: true, pages}];
 
-  await launchRevision(page, {categories: [{name: 'Study', books}]});
+  await launchRevision(page, describeStarredBook(pages));
 
   await expect(getTray(page).getByRole('button')).toHaveAccessibleName(
     'A, example.org',

@@ -9,6 +9,7 @@ import {
   launchApp,
   queryDatabase,
   relaunchApp,
+  suspendService,
   tapButton,
 } from './support/app';
 import {
@@ -17,7 +18,6 @@ import {
   downloadBackup,
   launchBackupScreen,
   restoreBackupFile,
-  suspendService,
 } from './support/backup';
 import {getBookRow, openBook} from './support/reader';
 import {expect, test} from './support/test';

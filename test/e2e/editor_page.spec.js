@@ -1,6 +1,5 @@
+import {MEGABYTE} from '../fixtures/sizes';
 import {expect, test} from './support/editor_page';
-
-const MEGABYTE = 1024 * 1024;
 
 /** Returns HTML of `byteCount` bytes. Most are in a URL, which costs no layout. */
 function createNoteOfSize(byteCount) {

@@ -1,5 +1,4 @@
-import {createNames} from '../fixtures/checklists';
-import {describePages} from '../fixtures/library_descriptions';
+import {createNames, describePages} from '../fixtures/library_descriptions';
 import {tapButton} from './support/app';
 import {
   getEditor,

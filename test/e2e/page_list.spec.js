@@ -1,5 +1,4 @@
-import {createNames} from '../fixtures/checklists';
-import {describeNotes} from '../fixtures/library_descriptions';
+import {createNames, describeNotes} from '../fixtures/library_descriptions';
 import {
   chooseMenuItem,
   closeSheetWith,

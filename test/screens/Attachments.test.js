@@ -7,15 +7,16 @@ import {
   describeLink,
   describeMissingFile,
 } from '../fixtures/attachments';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+  runAccessibilityAction,
+} from '../fixtures/rendering';
 
 afterEach(() => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
 
 async function renderPage(...attachments) {
   const app = await renderApp(describeAttachments(...attachments));
@@ -65,11 +66,7 @@ test('the PDF password form renders no string outside Text', async () => {
 test('the Move up accessibility action reorders a chip', async () => {
   const app = await renderPage(describeLink('A'), describeLink('B'));
 
-  await fireEventAsync(
-    screen.getByRole('button', {name: 'B, example.org'}),
-    'accessibilityAction',
-    {nativeEvent: {actionName: 'Move up'}},
-  );
+  await runAccessibilityAction('B, example.org', 'Move up');
 
   expect(await readStoredTitles(app)).toEqual(['B', 'A']);
 });

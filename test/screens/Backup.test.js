@@ -6,7 +6,7 @@ import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
 configure({asyncUtilTimeout: 15000});
 
 // The handler is not awaited: that of "Choose a backup" settles when the preview closes.
-async function pressButton(name) {
+async function pressButtonWithoutWaiting(name) {
   const button = await screen.findByRole('button', {name});
   await act(async () => {
     fireEvent.press(button);
@@ -17,8 +17,8 @@ test('a cancelled share renders its banner', async () => {
   const {services} = await renderApp(describeFullLibrary());
   services.shareSheet.setNextResult(false);
 
-  await pressButton('Backup & Restore');
-  await pressButton('Create backup');
+  await pressButtonWithoutWaiting('Backup & Restore');
+  await pressButtonWithoutWaiting('Create backup');
 
   expect(
     await screen.findByText('Not saved outside this phone'),
@@ -30,8 +30,8 @@ test('choosing a backup renders its preview', async () => {
   const {services} = await renderApp(describeFullLibrary());
   services.documentPicker.setNextPick({content: buildArchive()});
 
-  await pressButton('Backup & Restore');
-  await pressButton('Choose a backup');
+  await pressButtonWithoutWaiting('Backup & Restore');
+  await pressButtonWithoutWaiting('Choose a backup');
 
   expect(
     await screen.findByText(

@@ -1,19 +1,19 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {describeChecklist} from '../fixtures/checklists';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+} from '../fixtures/rendering';
 
 async function renderChecklist(...texts) {
   await renderApp(describeChecklist(...texts));
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'Biology, 1 page'}),
-  );
+  await pressButton('Biology, 1 page');
   await screen.findByRole('button', {name: 'Add item'});
 }
 
 async function focusItem(text) {
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: `Edit ${text}`}),
-  );
+  await pressButton(`Edit ${text}`);
   const input = await screen.findByLabelText('Item text');
   await fireEventAsync(input, 'focus');
   return input;

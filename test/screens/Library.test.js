@@ -1,15 +1,11 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {describeBooks, describeNotes} from '../fixtures/library_descriptions';
-import {renderApp} from '../fixtures/rendering';
-
-function runAccessibilityAction(buttonName, actionName) {
-  return fireEventAsync(
-    screen.getByRole('button', {name: buttonName}),
-    'accessibilityAction',
-    {nativeEvent: {actionName}},
-  );
-}
+import {
+  pressButton,
+  renderApp,
+  runAccessibilityAction,
+} from '../fixtures/rendering';
 
 test('the Move up accessibility action reorders a book', async () => {
   await renderApp(describeBooks({Study: ['A', 'B']}));
@@ -32,20 +28,16 @@ test('the Move down accessibility action on the last book moves it to the next c
 test('pressing a book shows its first page in the reader', async () => {
   await renderApp(describeNotes('Mitosis'));
 
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'Biology, 1 page'}),
-  );
+  await pressButton('Biology, 1 page');
 
   expect(await screen.findByText('Text of Mitosis')).toBeOnTheScreen();
 });
 
 test('a field error is announced to the screen reader', async () => {
   await renderApp(describeBooks({Study: []}));
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'New category'}),
-  );
+  await pressButton('New category');
 
-  await fireEventAsync.press(await screen.findByRole('button', {name: 'Save'}));
+  await pressButton('Save');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Enter a name.',

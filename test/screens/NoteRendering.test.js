@@ -1,7 +1,7 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {connectEditorPage} from '../fixtures/editor';
 import {describeNotes} from '../fixtures/library_descriptions';
-import {renderApp} from '../fixtures/rendering';
+import {pressButton, renderApp} from '../fixtures/rendering';
 
 const FIRST_EDIT = {
   type: 'blocksReplaced',
@@ -21,9 +21,7 @@ const SECOND_EDIT = {
 
 async function renderEditor() {
   const {store} = await renderApp(describeNotes('First', 'Second'));
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'Biology, 2 pages'}),
-  );
+  await pressButton('Biology, 2 pages');
   await screen.findByDisplayValue('First');
   // Autosave commits only when a test asks for it.
   jest.useFakeTimers();

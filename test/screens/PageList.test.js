@@ -1,6 +1,10 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {describePages} from '../fixtures/library_descriptions';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+} from '../fixtures/rendering';
 
 test('the Page List has no string outside Text for any page type', async () => {
   await renderApp(
@@ -10,13 +14,9 @@ test('the Page List has no string outside Text for any page type', async () => {
       {title: 'Kit', items: [{text: 'Coat'}]},
     ]),
   );
-  await fireEventAsync.press(
-    screen.getByRole('button', {name: 'Biology, 3 pages'}),
-  );
+  await pressButton('Biology, 3 pages');
 
-  await fireEventAsync.press(
-    await screen.findByRole('button', {name: 'Pages'}),
-  );
+  await pressButton('Pages');
   await screen.findByRole('button', {name: 'Page 3, Kit'});
 
   expect(getStringsOutsideText()).toEqual([]);

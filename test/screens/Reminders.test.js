@@ -1,14 +1,15 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {describeReminders} from '../fixtures/reminder_descriptions';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
-
-async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, {name}));
-}
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+  runAccessibilityAction,
+} from '../fixtures/rendering';
 
 async function renderReminders(...reminders) {
   const app = await renderApp(describeReminders(...reminders));
-  await pressControl('button', 'Reminders');
+  await pressButton('Reminders');
   return app;
 }
 
@@ -27,9 +28,11 @@ test.each(['Never', 'Weekly', 'Monthly', 'Every few days'])(
   'the editor renders no string outside Text for the rule %s',
   async ruleName => {
     await renderReminders({bookName: 'Biology'});
-    await pressControl('button', /^Review, /);
+    await pressButton(/^Review, /);
 
-    await pressControl('radio', ruleName);
+    await fireEventAsync.press(
+      await screen.findByRole('radio', {name: ruleName}),
+    );
 
     expect(getStringsOutsideText()).toEqual([]);
   },
@@ -38,11 +41,7 @@ test.each(['Never', 'Weekly', 'Monthly', 'Every few days'])(
 test('the Delete accessibility action removes the reminder', async () => {
   await renderReminders({});
 
-  await fireEventAsync(
-    await screen.findByRole('button', {name: /^Review, /}),
-    'accessibilityAction',
-    {nativeEvent: {actionName: 'Delete'}},
-  );
+  await runAccessibilityAction(/^Review, /, 'Delete');
 
   expect(await screen.findByText('No reminders yet')).toBeOnTheScreen();
 });
@@ -53,7 +52,7 @@ test('with notifications denied, Open Settings opens the settings of the app', a
   services.notificationScheduler.setPermission('denied');
   await act(() => store.handleAppStateChange('active'));
 
-  await pressControl('button', 'Open Settings');
+  await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -66,22 +65,22 @@ test('with exact alarms denied, Open Settings opens the alarm setting', async ()
   scheduler.setExactAlarmsAllowed(false);
   await act(() => store.handleAppStateChange('active'));
 
-  await pressControl('button', 'Open Settings');
+  await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('a picked time replaces only the time of startAt', async () => {
   const {store} = await renderReminders({});
-  await pressControl('button', /^Review, /);
-  await pressControl('button', /^Start time, /);
+  await pressButton(/^Review, /);
+  await pressButton(/^Start time, /);
 
   await fireEventAsync(
     screen.getByLabelText('System time picker'),
     'change',
     new Date(2030, 5, 1, 17, 45),
   );
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(store.reminders.rows).toMatchObject([{startAt: '2027-01-11T17:45'}]);
 });

@@ -1,11 +1,15 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+} from '../fixtures/rendering';
 import {REVISION_LIBRARY} from '../fixtures/revision_library';
 
 async function renderHiddenHighlights() {
   await renderApp(REVISION_LIBRARY);
   for (const name of ['Revision Queue', 'Start revising', 'Hide highlights']) {
-    await fireEventAsync.press(await screen.findByRole('button', {name}));
+    await pressButton(name);
   }
   return screen.findByLabelText(
     'In the (Hidden passage) or the (Hidden passage)',

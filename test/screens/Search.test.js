@@ -1,5 +1,9 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+} from '../fixtures/rendering';
 import {SEARCH_LIBRARY} from '../fixtures/search_library';
 
 test.each([
@@ -10,9 +14,7 @@ test.each([
   'the query %j shows %j, with every string inside Text',
   async (queryText, expectedText) => {
     await renderApp(SEARCH_LIBRARY);
-    await fireEventAsync.press(
-      screen.getByRole('button', {name: 'Search all pages'}),
-    );
+    await pressButton('Search all pages');
 
     await fireEventAsync.changeText(screen.getByRole('searchbox'), queryText);
 

@@ -1,11 +1,11 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {getStringsOutsideText, renderApp} from '../fixtures/rendering';
+import {
+  getStringsOutsideText,
+  pressButton,
+  renderApp,
+} from '../fixtures/rendering';
 import {describeClip, describeLecture} from '../fixtures/voice';
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
 
 async function renderVoicePage() {
   const app = await renderApp(

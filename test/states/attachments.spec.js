@@ -1,4 +1,9 @@
-import {callService, getButton, launchApp, tapButton} from '../e2e/support/app';
+import {
+  callService,
+  getButton,
+  suspendService,
+  tapButton,
+} from '../e2e/support/app';
 import {
   addFiles,
   chooseSource,
@@ -13,21 +18,20 @@ import {
   submitPassword,
 } from '../e2e/support/attachments';
 import {getCenter, startDrag} from '../e2e/support/gestures';
-import {expectPosition, openBook} from '../e2e/support/reader';
+import {expectPosition, launchSampleReader} from '../e2e/support/reader';
 import {expect} from '../e2e/support/test';
 import {
   describeFile,
   describeLink,
   describeMissingFile,
-  MEGABYTE,
 } from '../fixtures/attachments';
+import {MEGABYTE} from '../fixtures/sizes';
 import {defineState} from './support/define_state';
 
 const MAIN_SCREEN = {isMainScreen: true};
 
 async function openSamplePage(page) {
-  await launchApp(page, 'sample');
-  await openBook(page, 'Cell Biology');
+  await launchSampleReader(page);
   await expect(getChip(page, 'Slide')).toBeVisible();
 }
 
@@ -70,10 +74,7 @@ defineState('attachments_dragging', async page => {
 
 defineState('attachments_importing', async page => {
   await launchTray(page, describeLink('Wiki'));
-  await page.evaluate(() => {
-    window.previewServices.documentPicker.copyPickedFile = () =>
-      new Promise(() => {});
-  });
+  await suspendService(page, 'documentPicker', 'copyPickedFile');
   await addFiles(page, 'PDF', PDF_FILE);
   await expect(page.getByRole('progressbar')).toHaveAccessibleName(
     'Adding 1 file',

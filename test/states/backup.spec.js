@@ -1,11 +1,16 @@
-import {callService, getButton, launchApp, tapButton} from '../e2e/support/app';
+import {
+  callService,
+  getButton,
+  launchApp,
+  suspendService,
+  tapButton,
+} from '../e2e/support/app';
 import {
   backdateFirstChange,
   chooseBackupFile,
   downloadBackup,
   launchBackupScreen,
   restoreBackupFile,
-  suspendService,
 } from '../e2e/support/backup';
 import {expect} from '../e2e/support/test';
 import {buildArchive} from '../fixtures/backup_archives';
@@ -15,9 +20,8 @@ import {
   buildOversizedArchive,
   REFUSED_BACKUPS,
 } from '../fixtures/refused_backups';
+import {MEGABYTE} from '../fixtures/sizes';
 import {defineState} from './support/define_state';
-
-const MEGABYTE = 1024 * 1024;
 
 function expectText(page, text) {
   return expect(page.getByText(text)).toBeVisible();

@@ -4,7 +4,10 @@ import {startDrag} from '../e2e/support/gestures';
 import {launchReader} from '../e2e/support/reader';
 import {launchRevision} from '../e2e/support/revision';
 import {expect} from '../e2e/support/test';
-import {describePages} from '../fixtures/library_descriptions';
+import {
+  describePages,
+  describeStarredBook,
+} from '../fixtures/library_descriptions';
 import {defineState} from './support/define_state';
 
 const ITEMS = [
@@ -73,7 +76,6 @@ defineState('checklist_zoomed', async page => {
 
 defineState('checklist_read_only', async page => {
   const pages = [{title: 'Before the exam', items: ITEMS}];
-  const books = [{name: 'Biology', isStarred: true, pages}];
-  await launchRevision(page, {categories: [{name: 'Study', books}]});
+  await launchRevision(page, describeStarredBook(pages));
   await expect(getCheckbox(page, 'Read chapter 9')).toBeDisabled();
 });

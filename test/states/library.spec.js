@@ -5,7 +5,7 @@ import {
   tapButton,
 } from '../e2e/support/app';
 import {startDrag, swipeBy} from '../e2e/support/gestures';
-import {getBookRow, openBook} from '../e2e/support/reader';
+import {getBookRow, launchSampleReader} from '../e2e/support/reader';
 import {expect} from '../e2e/support/test';
 import {describeBooks} from '../fixtures/library_descriptions';
 import {defineState} from './support/define_state';
@@ -25,8 +25,7 @@ defineState(
 defineState(
   'library_filled',
   async page => {
-    await launchApp(page, 'sample');
-    await openBook(page, 'Cell Biology');
+    await launchSampleReader(page);
     await tapButton(page, 'Back');
     await expect(
       getButton(page, 'Continue Cell Biology, page 3'),

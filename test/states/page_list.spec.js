@@ -2,18 +2,16 @@ import {
   chooseMenuItem,
   closeSheetWith,
   getButton,
-  launchApp,
   tapButton,
 } from '../e2e/support/app';
 import {startDrag, swipeBy} from '../e2e/support/gestures';
-import {launchReader, openBook} from '../e2e/support/reader';
+import {launchReader, launchSampleReader} from '../e2e/support/reader';
 import {expect} from '../e2e/support/test';
 import {describeNotes} from '../fixtures/library_descriptions';
 import {defineState} from './support/define_state';
 
 async function openSamplePageList(page) {
-  await launchApp(page, 'sample');
-  await openBook(page, 'Cell Biology');
+  await launchSampleReader(page);
   await tapButton(page, 'Pages');
   await expect(getButton(page, 'Page 2, Organelles')).toBeVisible();
 }

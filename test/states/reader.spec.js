@@ -2,7 +2,7 @@ import {
   callService,
   chooseMenuItem,
   getButton,
-  launchApp,
+  suspendService,
   tapButton,
 } from '../e2e/support/app';
 import {startTouch} from '../e2e/support/gestures';
@@ -10,7 +10,7 @@ import {
   getPageNumberField,
   getReadingView,
   launchReader,
-  openBook,
+  launchSampleReader,
   pasteIntoEditor,
   startEditing,
   waitForEditor,
@@ -20,8 +20,7 @@ import {describeNotes, describePages} from '../fixtures/library_descriptions';
 import {defineState} from './support/define_state';
 
 async function openSampleNote(page) {
-  await launchApp(page, 'sample');
-  await openBook(page, 'Cell Biology');
+  await launchSampleReader(page);
   await expect(getReadingView(page)).toContainText('The stages');
 }
 
@@ -54,9 +53,7 @@ defineState(
 defineState('note_saving', async page => {
   await openSampleNote(page);
   await startEditing(page);
-  await page.evaluate(() => {
-    window.previewServices.database.execute = () => new Promise(() => {});
-  });
+  await suspendService(page, 'database', 'execute');
   await page.keyboard.type(' Ask why.');
   await expect(page.getByText('Saving…')).toBeVisible();
 });
@@ -120,10 +117,7 @@ defineState('reader_delete_confirmation', async page => {
 
 defineState('reader_exporting', async page => {
   await openSampleNote(page);
-  await page.evaluate(() => {
-    window.previewServices.zipArchive.createArchive = () =>
-      new Promise(() => {});
-  });
+  await suspendService(page, 'zipArchive', 'createArchive');
   await chooseMenuItem(page, 'Book options', 'Export book');
   await expect(page.getByLabel('Export progress')).toHaveAttribute(
     'aria-valuenow',

@@ -7,6 +7,7 @@ import {
   launchRevision,
 } from '../e2e/support/revision';
 import {expect} from '../e2e/support/test';
+import {describeStarredBook} from '../fixtures/library_descriptions';
 import {REVISION_LIBRARY} from '../fixtures/revision_library';
 import {defineState} from './support/define_state';
 
@@ -57,14 +58,7 @@ defineState('revision_finished', async page => {
 });
 
 defineState('revision_no_highlighted_pages', async page => {
-  await launchRevision(page, {
-    categories: [
-      {
-        name: 'Study',
-        books: [{name: 'Biology', isStarred: true, pages: [{html: ''}]}],
-      },
-    ],
-  });
+  await launchRevision(page, describeStarredBook([{html: ''}]));
   await chooseMenuItem(page, 'Revision options', 'Only pages with highlights');
   await expect(getButton(page, 'Revise all pages')).toBeVisible();
 });

@@ -1,5 +1,9 @@
-import {getButton, launchApp, queryDatabase} from '../e2e/support/app';
-import {getReadingView, launchReader, openBook} from '../e2e/support/reader';
+import {getButton, queryDatabase} from '../e2e/support/app';
+import {
+  getReadingView,
+  launchReader,
+  launchSampleReader,
+} from '../e2e/support/reader';
 import {
   getResult,
   getSearchField,
@@ -60,8 +64,7 @@ defineState('search_no_results', async page => {
 });
 
 defineState('search_book_before_typing', async page => {
-  await launchApp(page, 'sample');
-  await openBook(page, 'Cell Biology');
+  await launchSampleReader(page);
   await searchOpenBook(page, '');
   await expect(page.getByText('Search Cell Biology')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {
   readStoredAttachments,
   readStoredTitles,
 } from '../fixtures/attachment_app';
-import {MEGABYTE} from '../fixtures/attachments';
+import {MEGABYTE} from '../fixtures/sizes';
 
 function addDocument(app, kind, pick) {
   app.services.documentPicker.setNextPick({content: 'Text', ...pick});

@@ -1,5 +1,6 @@
 import {launchReader} from '../fixtures/app';
-import {createNames, describeChecklist} from '../fixtures/checklists';
+import {describeChecklist} from '../fixtures/checklists';
+import {createNames} from '../fixtures/library_descriptions';
 
 /** Launches a checklist of `texts`, with the input of `focusedText` focused. */
 async function launchEditor(texts, focusedText) {

@@ -1,5 +1,5 @@
-import {strFromU8, unzipSync} from 'fflate';
 import {launchReader} from '../fixtures/app';
+import {unzipEntries} from '../fixtures/backup_archives';
 import {describeNotes, describePages} from '../fixtures/library_descriptions';
 
 const PDF = {kind: 'pdf', extension: 'pdf', title: 'Résumé 100% #2.pdf'};
@@ -11,14 +11,7 @@ async function exportFiles({store, services, book}) {
     new AbortController().signal,
   );
   const archive = await services.fileSystem.readBlob(archivePath);
-  const entries = Object.entries(
-    unzipSync(new Uint8Array(await archive.arrayBuffer())),
-  );
-  return Object.fromEntries(
-    entries
-      .filter(([path]) => !path.endsWith('/'))
-      .map(([path, bytes]) => [path, strFromU8(bytes)]),
-  );
+  return unzipEntries(await archive.arrayBuffer());
 }
 
 test('pages are exported as numbered files with safe names', async () => {

@@ -1,4 +1,5 @@
 import {when} from 'mobx';
+import {MEGABYTE} from '../fixtures/sizes';
 import {
   describeClip,
   getStoredClips,
@@ -7,7 +8,6 @@ import {
 } from '../fixtures/voice';
 
 const NO_CLIPS = {durationsMs: [], fileCount: 0};
-const MEGABYTE = 1024 * 1024;
 
 describe('recording', () => {
   test('stopRecording appends the clip to its page', async () => {

@@ -62,6 +62,22 @@ export function callService(page, serviceName, methodName, ...args) {
   );
 }
 
+/** Makes calls to a stand-in's method wait, and resolves with the function that resumes them. */
+export async function suspendService(page, serviceName, methodName) {
+  const resumeHandle = await page.evaluateHandle(
+    target => {
+      const service = window.previewServices[target.serviceName];
+      const callMethod = service[target.methodName];
+      const {promise, resolve} = Promise.withResolvers();
+      service[target.methodName] = (...args) =>
+        promise.then(() => callMethod(...args));
+      return resolve;
+    },
+    {serviceName, methodName},
+  );
+  return () => resumeHandle.evaluate(resume => resume());
+}
+
 export function queryDatabase(page, sql) {
   return page.evaluate(
     statement => window.previewDatabase.execute(statement),

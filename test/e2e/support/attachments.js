@@ -5,6 +5,7 @@ import {createSampleAudio} from '../../../dev/sample/sample_audio';
 import {createSamplePdf} from '../../../dev/sample/sample_pdf';
 import {describeAttachments} from '../../fixtures/attachments';
 import {closeSheetWith, tapButton} from './app';
+import {selectFiles} from './file_transfer';
 import {launchReader} from './reader';
 
 function readFixtureFile(fileName) {
@@ -74,10 +75,8 @@ export async function addLink(page, address, title) {
   await closeSheetWith(page, 'Save');
 }
 
-export async function addFiles(page, sourceTitle, ...files) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await chooseSource(page, sourceTitle);
-  await (await chooserPromise).setFiles(files);
+export function addFiles(page, sourceTitle, ...files) {
+  return selectFiles(page, files, () => chooseSource(page, sourceTitle));
 }
 
 /** Launches the app, attaches `file` to the first page and taps its chip. */

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {
   closeSheetWith,
   launchApp,
@@ -6,6 +5,7 @@ import {
   setAppState,
   tapButton,
 } from './app';
+import {captureDownload, selectFiles} from './file_transfer';
 
 export async function launchBackupScreen(page, library) {
   await launchApp(page, library);
@@ -13,48 +13,18 @@ export async function launchBackupScreen(page, library) {
 }
 
 /** Taps a button that shares or saves the backup, and resolves with `{name, content}`. */
-export async function downloadBackup(page, buttonName = 'Create backup') {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tapButton(page, buttonName),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    content: await readFile(await download.path()),
-  };
+export function downloadBackup(page, buttonName = 'Create backup') {
+  return captureDownload(page, () => tapButton(page, buttonName));
 }
 
-export async function chooseBackupFile(page, buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, 'Choose a backup'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'Backup.zip',
-    mimeType: 'application/zip',
-    buffer,
-  });
+export function chooseBackupFile(page, buffer) {
+  const file = {name: 'Backup.zip', mimeType: 'application/zip', buffer};
+  return selectFiles(page, [file], () => tapButton(page, 'Choose a backup'));
 }
 
 export async function restoreBackupFile(page, buffer) {
   await chooseBackupFile(page, buffer);
   await closeSheetWith(page, 'Replace all');
-}
-
-/** Makes calls to a stand-in's method wait, and resolves with the function that resumes them. */
-export async function suspendService(page, serviceName, methodName) {
-  const resumeHandle = await page.evaluateHandle(
-    target => {
-      const service = window.previewServices[target.serviceName];
-      const callMethod = service[target.methodName];
-      const {promise, resolve} = Promise.withResolvers();
-      service[target.methodName] = (...args) =>
-        promise.then(() => callMethod(...args));
-      return resolve;
-    },
-    {serviceName, methodName},
-  );
-  return () => resumeHandle.evaluate(resume => resume());
 }
 
 /** Dates the oldest change outside a backup to 2020, and foregrounds the app. */

@@ -18,6 +18,11 @@ export async function launchReader(page, library) {
   await openBook(page);
 }
 
+export async function launchSampleReader(page) {
+  await launchApp(page, 'sample');
+  await openBook(page, 'Cell Biology');
+}
+
 export function getPageNumberField(page) {
   return page.getByRole('textbox', {name: /^Page \d+ of \d+$/});
 }
