@@ -95,7 +95,15 @@ test('a tap reveals one hidden passage', async ({page}) => {
   await expect(getReadingView(page)).toHaveText('In the or the matrix');
 });
 
-test('the reader hides highlights, and its button reveals the rest of the page', async ({
+test('Hide highlights blanks the passages in the reader', async ({page}) => {
+  await launchReader(page, REVISION_LIBRARY);
+
+  await chooseMenuItem(page, 'Book options', 'Hide highlights');
+
+  await expect(getReadingView(page)).toHaveText('In the or the');
+});
+
+test('the button below the page reveals every hidden passage', async ({
   page,
 }) => {
   await launchReader(page, REVISION_LIBRARY);

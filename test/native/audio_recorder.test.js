@@ -29,8 +29,8 @@ beforeEach(() => {
   InCallManager.abandonAudioFocus.mockClear();
 });
 
-function createRecorder(platformName) {
-  jest.replaceProperty(Platform, 'OS', platformName);
+function createRecorder(platform) {
+  jest.replaceProperty(Platform, 'OS', platform);
   const sound = {
     setSubscriptionDuration: jest.fn(),
     addRecordBackListener: listener => (sound.emitProgress = listener),
@@ -43,8 +43,8 @@ function createRecorder(platformName) {
   return {sound, recorder: createAudioRecorder()};
 }
 
-async function startRecording(platformName) {
-  const {sound, recorder} = createRecorder(platformName);
+async function startRecording(platform) {
+  const {sound, recorder} = createRecorder(platform);
   const listeners = {onProgress: jest.fn(), onInterruption: jest.fn()};
   await recorder.startRecording(PATH, listeners);
   return {sound, recorder, ...listeners};
@@ -55,8 +55,8 @@ test.each([
   ['android', {AudioQuality: 'low'}],
 ])(
   '%s records with metering and the AudioSet %j',
-  async (platformName, expectedAudioSet) => {
-    const {sound} = await startRecording(platformName);
+  async (platform, expectedAudioSet) => {
+    const {sound} = await startRecording(platform);
 
     expect(sound.startRecorder).toHaveBeenCalledWith(
       PATH,

@@ -91,8 +91,8 @@ test.each([
   ['android', 1],
 ])(
   'on %s any number of pictures is picked at quality %d',
-  async (os, quality) => {
-    jest.replaceProperty(Platform, 'OS', os);
+  async (platform, quality) => {
+    jest.replaceProperty(Platform, 'OS', platform);
     launchImageLibrary.mockResolvedValue({didCancel: true});
 
     await imagePicker.pickImages();

@@ -1,6 +1,6 @@
 import {getButton, tapButton} from '../e2e/support/app';
 import {editItem, getCheckbox} from '../e2e/support/checklist';
-import {startDrag} from '../e2e/support/gestures';
+import {expectRowAbove, startDrag} from '../e2e/support/gestures';
 import {launchReader} from '../e2e/support/reader';
 import {launchRevision} from '../e2e/support/revision';
 import {expect} from '../e2e/support/test';
@@ -66,6 +66,10 @@ defineState('checklist_dragging', async page => {
     page,
     getButton(page, 'Reorder Book a study room'),
     getButton(page, 'Reorder Redraw the Krebs cycle'),
+  );
+  await expectRowAbove(
+    getCheckbox(page, 'Book a study room'),
+    getCheckbox(page, 'Ask about uncoupling proteins'),
   );
 });
 

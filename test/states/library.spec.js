@@ -4,7 +4,7 @@ import {
   launchApp,
   tapButton,
 } from '../e2e/support/app';
-import {startDrag, swipeBy} from '../e2e/support/gestures';
+import {expectRowAbove, startDrag, swipeBy} from '../e2e/support/gestures';
 import {getBookRow, launchSampleReader} from '../e2e/support/reader';
 import {expect} from '../e2e/support/test';
 import {describeBooks} from '../fixtures/library_descriptions';
@@ -53,6 +53,10 @@ defineState('library_dragging', async page => {
     x: 180,
     y: 315,
   });
+  await expectRowAbove(
+    getBookRow(page, 'Anatomy of the Thorax'),
+    getBookRow(page, 'Pharmacology'),
+  );
 });
 
 defineState('library_swipe_actions', async page => {
@@ -70,6 +74,7 @@ defineState(
         [LONG_NAME]: [LONG_NAME, 'W'.repeat(60), '🧬 Genetics', '中国历史'],
       }),
     );
+    await expect(getBookRow(page, 'W'.repeat(60))).toBeInViewport({ratio: 1});
   },
   {isMainScreen: true},
 );

@@ -78,6 +78,9 @@ defineState('reader_turning', async page => {
   await tapButton(page, 'Previous page');
   const touch = await startTouch(page, {x: 330, y: 520});
   await touch.moveTo({x: 190, y: 520});
+  await expect
+    .poll(async () => (await getReadingView(page).boundingBox()).x)
+    .toBeLessThan(0);
 });
 
 defineState('reader_add_page', async page => {
@@ -89,6 +92,7 @@ defineState('reader_add_page', async page => {
 defineState('reader_page_jump', async page => {
   await openSampleNote(page);
   await getPageNumberField(page).fill('10');
+  await expect(getPageNumberField(page)).toHaveValue('10');
 });
 
 defineState('reader_page_jump_out_of_range', async page => {
@@ -101,6 +105,9 @@ defineState('reader_zoomed', async page => {
   await openSampleNote(page);
   await chooseMenuItem(page, 'Book options', 'Zoom in');
   await chooseMenuItem(page, 'Book options', 'Zoom in');
+  await expect(
+    getReadingView(page).getByText('three stages', {exact: true}),
+  ).toHaveCSS('font-size', '25.5px');
 });
 
 defineState('reader_menu', async page => {

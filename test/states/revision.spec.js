@@ -1,5 +1,5 @@
 import {chooseMenuItem, getButton, tapButton} from '../e2e/support/app';
-import {startDrag} from '../e2e/support/gestures';
+import {expectRowAbove, startDrag} from '../e2e/support/gestures';
 import {launchReader} from '../e2e/support/reader';
 import {
   getHiddenPassages,
@@ -31,6 +31,10 @@ defineState('queue_dragging', async page => {
     x: 348,
     y: 235,
   });
+  await expectRowAbove(
+    getButton(page, 'Reorder Irregular Verbs'),
+    getButton(page, 'Reorder Pharmacology'),
+  );
 });
 
 defineState('revision_highlights_hidden', openHiddenHighlights, {

@@ -118,7 +118,8 @@ describe('the archive', () => {
 
     await app.backup.removeArchive();
 
-    expect([app.backup.archive, await listOtherFiles(app)]).toEqual([null, []]);
+    expect(app.backup.archive).toBeNull();
+    expect(await listOtherFiles(app)).toEqual([]);
   });
 });
 
@@ -170,11 +171,9 @@ describe('createBackup', () => {
 
       const isCreated = await app.backup.createBackup();
 
-      expect([isCreated, app.backup.error, await listOtherFiles(app)]).toEqual([
-        false,
-        null,
-        [],
-      ]);
+      expect(isCreated).toBe(false);
+      expect(app.backup.error).toBeNull();
+      expect(await listOtherFiles(app)).toEqual([]);
     },
   );
 
@@ -213,7 +212,7 @@ describe('exporting', () => {
     expect(store.settings.lastBackupAt).toBe(FIRST_TIME.toISOString());
   });
 
-  test('a cancelled share keeps the file across a relaunch, and does not count as a backup', async () => {
+  test('a cancelled share keeps the file across a relaunch', async () => {
     const app = await launchFullLibrary();
 
     await createUnsharedBackup(app);
@@ -223,6 +222,14 @@ describe('exporting', () => {
       fileName: FIRST_FILE_NAME,
       isExported: false,
     });
+  });
+
+  test('a cancelled share does not set the last backup time', async () => {
+    const app = await launchFullLibrary();
+
+    await createUnsharedBackup(app);
+
+    const {store} = await relaunchApp(app);
     expect(store.settings.lastBackupAt).toBeNull();
   });
 

@@ -21,9 +21,8 @@ import {describeNotes} from '../fixtures/library_descriptions';
 import {getSnippets, runSearch} from '../fixtures/search';
 
 describe('the preview', () => {
-  test('has the date and the counts, and changes nothing', async () => {
+  test('has the date and the counts', async () => {
     const app = await launchApp(describeFullLibrary());
-    const expectedLibrary = await readLibrary(app);
 
     await chooseBackup(app, buildArchive());
 
@@ -31,16 +30,22 @@ describe('the preview', () => {
       createdAt: BACKUP_TIME,
       counts: {books: 1, pages: 3},
     });
+  });
+
+  test('leaves the library unchanged', async () => {
+    const app = await launchApp(describeFullLibrary());
+    const expectedLibrary = await readLibrary(app);
+
+    await chooseBackup(app, buildArchive());
+
     expect(await readLibrary(app)).toEqual(expectedLibrary);
   });
 
   test('does not open, and shows no error, when the picker is cancelled', async () => {
     const {restore} = (await launchApp()).store;
 
-    expect([await restore.chooseBackup(), restore.error]).toEqual([
-      false,
-      null,
-    ]);
+    expect(await restore.chooseBackup()).toBe(false);
+    expect(restore.error).toBeNull();
   });
 
   test('leaves no file when it is declined', async () => {
@@ -87,16 +92,16 @@ describe('replaceAll', () => {
     ]);
   });
 
-  test('stores the default zoom, and the backup’s date as the last backup time', async () => {
+  test.each([
+    ['defaultZoom', 1.5],
+    ['lastBackupAt', BACKUP_TIME],
+  ])('stores the setting %s from the backup', async (settingName, expected) => {
     const app = await launchApp();
 
     await restoreBackup(app, buildArchive());
 
     const {settings} = (await relaunchApp(app)).store;
-    expect([settings.defaultZoom, settings.lastBackupAt]).toEqual([
-      1.5,
-      BACKUP_TIME,
-    ]);
+    expect(settings[settingName]).toBe(expected);
   });
 
   test('replaces what a search finds', async () => {
@@ -171,7 +176,8 @@ test.each([
     await restoreBackup(app, buildArchive());
 
     expect(await readLibrary(app)).toEqual(expectedLibrary);
-    expect([restore.error, await listOtherFiles(app)]).toEqual([null, []]);
+    expect(restore.error).toBeNull();
+    expect(await listOtherFiles(app)).toEqual([]);
   },
 );
 

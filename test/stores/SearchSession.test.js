@@ -12,15 +12,15 @@ import {
   SEARCH_LIBRARY,
 } from '../fixtures/search_library';
 
-/** Holds the next reply of readPageResults. Resolves, once it is held, with its release function. */
-function holdNextReply() {
+/** Suspends the next readPageResults call after its query, then resolves with the function that resumes it. */
+function suspendNextRead() {
   const {readPageResults} = searchRepository;
   const spy = jest.spyOn(searchRepository, 'readPageResults');
-  return new Promise(reportHeld => {
+  return new Promise(resolveSuspension => {
     spy.mockImplementation(async (...args) => {
       spy.mockRestore();
       const pages = await readPageResults(...args);
-      await new Promise(releaseReply => reportHeld(releaseReply));
+      await new Promise(resumeRead => resolveSuspension(resumeRead));
       return pages;
     });
   });
@@ -131,15 +131,15 @@ test.each(['', ' \t', '\0', '\u0301'])(
   },
 );
 
-test('a slow reply does not replace a newer one', async () => {
+test('a slow search does not replace the results of a newer one', async () => {
   const {store} = await launchApp(describeNotes('Mitosis', 'Meiosis'));
   const session = store.search.createSession();
-  const heldReply = holdNextReply();
+  const suspension = suspendNextRead();
   const slowSearch = session.setQueryText('mitosis');
-  const releaseReply = await heldReply;
+  const resumeRead = await suspension;
 
   await session.setQueryText('meiosis');
-  releaseReply();
+  resumeRead();
   await slowSearch;
 
   expect(getTitles(session)).toEqual(['[Meiosis]']);
@@ -150,7 +150,8 @@ test('a search counts every match and reads the first 50', async () => {
 
   const {pageCount, pages} = (await runSearch(app, 'text')).results;
 
-  expect([pageCount, pages.length]).toEqual([120, 50]);
+  expect(pageCount).toBe(120);
+  expect(pages).toHaveLength(50);
 });
 
 test('overlapping calls of loadMoreResults append each result once', async () => {
@@ -170,12 +171,12 @@ test('a slow batch is not appended to the results of a newer query', async () =>
     await launchApp(describeNumberedNotes(60)),
     'text',
   );
-  const heldReply = holdNextReply();
+  const suspension = suspendNextRead();
   const slowBatch = session.loadMoreResults();
-  const releaseReply = await heldReply;
+  const resumeRead = await suspension;
 
   await session.setQueryText('60');
-  releaseReply();
+  resumeRead();
   await slowBatch;
 
   expect(getTitles(session)).toEqual(['Note [60]']);
@@ -212,11 +213,11 @@ test('a snippet of a 1 MB note reads under 1 kB from the database', async () => 
 
   const session = await runSearch(app, 'target');
 
-  const replies = await Promise.all(
+  const queryResults = await Promise.all(
     execute.mock.results.map(result => result.value),
   );
   expect(getSnippets(session)).toEqual([
     '…It’s café text. It’s café text. [target]',
   ]);
-  expect(JSON.stringify(replies).length).toBeLessThan(1000);
+  expect(JSON.stringify(queryResults).length).toBeLessThan(1000);
 });

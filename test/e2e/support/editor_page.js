@@ -17,24 +17,24 @@ class EditorHost {
     this.textbox = page.locator('[role="textbox"]');
     this.lastMessageId = 0;
     this.loadedHtml = '';
-    this.problems = [];
+    this.errors = [];
   }
 
   async startPage() {
-    const {page, problems} = this;
-    page.on('pageerror', error => problems.push(`uncaught: ${error.stack}`));
-    page.on('popup', popup => problems.push(`popup: ${popup.url()}`));
+    const {page, errors} = this;
+    page.on('pageerror', error => errors.push(`uncaught: ${error.stack}`));
+    page.on('popup', popup => errors.push(`popup: ${popup.url()}`));
     // A request that the content security policy blocks is a console error.
     page.on('console', message => {
       if (
         message.type() === 'error' &&
         !message.text().includes(BLOCKED_HANDLER_MESSAGE)
       ) {
-        problems.push(`console.error: ${message.text()}`);
+        errors.push(`console.error: ${message.text()}`);
       }
     });
     await page.context().route('**', route => {
-      problems.push(`request: ${route.request().url()}`);
+      errors.push(`request: ${route.request().url()}`);
       return route.abort();
     });
     await page.setContent(
@@ -162,7 +162,7 @@ export const test = baseTest.extend({
   async editor({sharedEditor}, runTest) {
     await sharedEditor.loadNote('');
     await runTest(sharedEditor);
-    expect(sharedEditor.problems.splice(0)).toEqual([]);
+    expect(sharedEditor.errors.splice(0)).toEqual([]);
   },
 });
 

@@ -1,3 +1,5 @@
+import {expect} from './test';
+
 // Real touch input, sent through the DevTools protocol. The waits here are the
 // durations of the gestures themselves.
 
@@ -66,6 +68,16 @@ export async function startDrag(page, source, target) {
   return touch;
 }
 
+/** Waits until `upperRow` is drawn above `lowerRow`, which a drag does without reordering the DOM. */
+export function expectRowAbove(upperRow, lowerRow) {
+  return expect
+    .poll(
+      async () =>
+        (await lowerRow.boundingBox()).y - (await upperRow.boundingBox()).y,
+    )
+    .toBeGreaterThan(0);
+}
+
 export async function dragTo(page, source, target) {
   const touch = await startDrag(page, source, target);
   await touch.release();
@@ -81,10 +93,10 @@ export async function swipeBy(page, origin, {x = 0, y = 0}) {
 
 /** Pinches about `center`, from one distance between the fingers to another. */
 export async function pinchAt(page, center, fromDistance, toDistance) {
-  const getFingers = distance =>
+  const getTouchPoints = distance =>
     [-1, 1].map(side => ({x: center.x + (side * distance) / 2, y: center.y}));
-  const touch = await startTouch(page, ...getFingers(fromDistance));
-  await touch.moveTo(...getFingers(toDistance));
+  const touch = await startTouch(page, ...getTouchPoints(fromDistance));
+  await touch.moveTo(...getTouchPoints(toDistance));
   await touch.release();
 }
 

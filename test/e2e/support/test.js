@@ -3,24 +3,24 @@ import {test as baseTest, expect} from '@playwright/test';
 /** Every test fails on a console error, an uncaught exception or a request to another origin. */
 export const test = baseTest.extend({
   async page({page, baseURL}, runTest) {
-    const problems = [];
-    page.on('pageerror', error => problems.push(`uncaught: ${error.stack}`));
+    const errors = [];
+    page.on('pageerror', error => errors.push(`uncaught: ${error.stack}`));
     page.on('console', message => {
       if (message.type() === 'error') {
-        problems.push(`console.error: ${message.text()}`);
+        errors.push(`console.error: ${message.text()}`);
       }
     });
     await page.context().route(
       url => url.origin !== baseURL,
       route => {
-        problems.push(`request: ${route.request().url()}`);
+        errors.push(`request: ${route.request().url()}`);
         return route.abort();
       },
     );
 
     await runTest(page);
 
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });
 

@@ -11,7 +11,7 @@ const AXE_RULES = [
   'aria-progressbar-name',
 ];
 
-async function findAxeProblems(page) {
+async function findAxeViolations(page) {
   // Text behind a sheet's backdrop is dimmed on purpose.
   const hasSheet = (await page.getByRole('dialog').count()) > 0;
   const {violations} = await new AxeBuilder({page})
@@ -26,7 +26,7 @@ async function findAxeProblems(page) {
 }
 
 /** Links inside running text are exempt from the target size, as in WCAG. */
-function findControlProblems(page) {
+function findControlViolations(page) {
   return page.evaluate(minSize => {
     const controls = document.querySelectorAll(
       'main :is(button, input, textarea, [tabindex="0"]):not([role=link])',
@@ -50,9 +50,9 @@ function findControlProblems(page) {
 }
 
 /** Lists controls without a role, a label or a full-size target, and text with low contrast. */
-export async function findAccessibilityProblems(page) {
+export async function findAccessibilityViolations(page) {
   return [
-    ...(await findAxeProblems(page)),
-    ...(await findControlProblems(page)),
+    ...(await findAxeViolations(page)),
+    ...(await findControlViolations(page)),
   ];
 }

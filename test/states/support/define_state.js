@@ -1,5 +1,5 @@
 import {expect, test} from '../../e2e/support/test';
-import {findAccessibilityProblems} from './accessibility';
+import {findAccessibilityViolations} from './accessibility';
 
 const COLOR_SCHEMES = ['dark', 'light'];
 const OTHER_VIEWPORTS = {
@@ -36,7 +36,7 @@ async function auditState(page) {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({colorScheme});
     await expect
-      .poll(() => findAccessibilityProblems(page), colorScheme)
+      .poll(() => findAccessibilityViolations(page), colorScheme)
       .toEqual([]);
   }
 }
