@@ -220,7 +220,7 @@ describe('revealMatch', () => {
     const page = await revealMatch(app, app.ids.Note, 'cafe');
 
     expect(page.note.scrollAnchor).toMatchObject({
-      paragraphIndex: 3,
+      paragraphIndex: 4,
       isMatch: true,
     });
   });
