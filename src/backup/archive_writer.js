@@ -10,6 +10,7 @@ import {replaceLocalArchive} from '../database/backup_status_repository';
 import {AppError} from '../utils/app_error';
 import {createId} from '../utils/ids';
 import {sumNumbers} from '../utils/numbers';
+import {assertNotAborted, createSubtask} from '../utils/tasks';
 import {getTimestamp} from '../utils/timestamps';
 import {writeDataFile} from './data_writer';
 import {
@@ -18,12 +19,7 @@ import {
   listMediaFiles,
   MANIFEST_FILE_NAME,
 } from './format';
-import {
-  assertEntryCount,
-  assertFreeSpace,
-  assertNotAborted,
-} from './preconditions';
-import {createSubtask} from './progress';
+import {assertEntryCount, assertFreeSpace} from './preconditions';
 
 function getArchiveFileName(date) {
   return `Notebook Pages ${lightFormat(date, 'yyyy-MM-dd HHmm')}.zip`;

@@ -1,7 +1,7 @@
 import {AppError} from '../utils/app_error';
+import {assertNotAborted} from '../utils/tasks';
 import {DATA_FILE_NAME} from './format';
 import {createJsonSplitter} from './json_splitter';
-import {assertNotAborted} from './preconditions';
 import {ENTITY_SCHEMAS, OUTLINE_SCHEMA, parseWithSchema} from './schemas';
 import {readTextChunks} from './text_chunks';
 

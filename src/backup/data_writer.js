@@ -1,6 +1,6 @@
 import {COLLECTIONS} from '../database/backup_collections';
 import {readBatchJson} from '../database/backup_export';
-import {assertNotAborted} from './preconditions';
+import {assertNotAborted} from '../utils/tasks';
 
 /** Writes data.json to `path`, holding one of `batches` in memory at a time. */
 export async function writeDataFile(

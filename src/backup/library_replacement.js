@@ -8,10 +8,9 @@ import {
 import {markLibraryBackedUp} from '../database/backup_status_repository';
 import {AppError} from '../utils/app_error';
 import {createId} from '../utils/ids';
+import {assertNotAborted, createSubtask} from '../utils/tasks';
 import {readDataFile} from './data_reader';
 import {DATA_FILE_NAME, listMediaFiles, MEDIA_DIRECTORY_NAME} from './format';
-import {assertNotAborted} from './preconditions';
-import {createSubtask} from './progress';
 
 /** The user agreed to the preview, whose counts the checksum does not cover. */
 async function assertCounts(transaction, expectedCounts) {

@@ -27,10 +27,3 @@ export async function assertFreeSpace(fileSystem, byteCount, errorCode) {
     );
   }
 }
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function assertNotAborted(signal) {
-  if (signal.aborted) {
-    throw new AppError('ABORTED', 'signal is aborted');
-  }
-}

@@ -1,11 +1,11 @@
 import {AppError} from '../utils/app_error';
 import {createId} from '../utils/ids';
 import {sumNumbers} from '../utils/numbers';
+import {assertNotAborted, createSubtask} from '../utils/tasks';
 import {findManifestEntry, readEntries} from './archive_entries';
 import {DATA_FILE_NAME, MANIFEST_FILE_NAME} from './format';
 import {readManifest} from './manifest_reader';
-import {assertFreeSpace, assertNotAborted} from './preconditions';
-import {createSubtask} from './progress';
+import {assertFreeSpace} from './preconditions';
 
 async function copyArchive(
   {documentPicker, fileSystem},

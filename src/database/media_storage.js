@@ -63,6 +63,11 @@ export function createMediaStorage(database, fileSystem) {
       return resolveStoragePath(getStoragePath(filePath));
     },
 
+    /** Resolves with whether a row's `filePath` exists. */
+    hasFile(filePath) {
+      return fileSystem.exists(resolveStoragePath(getStoragePath(filePath)));
+    },
+
     /** Reads the current generation. Call at start-up and after a restore. */
     async loadGeneration() {
       [{mediaGenerationId}] = await database.execute(

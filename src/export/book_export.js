@@ -1,6 +1,7 @@
 import {listPageIds} from '../database/page_repository';
-import {AppError, logError} from '../utils/app_error';
+import {logError} from '../utils/app_error';
 import {createFileName, getFileExtension} from '../utils/file_names';
+import {assertNotAborted, createSubtask} from '../utils/tasks';
 import {recreateDirectory} from './file_sharing';
 import {readPageContent} from './page_content';
 import {formatPageMarkdown} from './page_markdown';
@@ -18,10 +19,10 @@ async function copyMediaFile(
   filePath,
   title,
 ) {
-  const sourcePath = mediaStorage.resolveFilePath(filePath);
-  if (!(await fileSystem.exists(sourcePath))) {
+  if (!(await mediaStorage.hasFile(filePath))) {
     return null;
   }
+  const sourcePath = mediaStorage.resolveFilePath(filePath);
   const filesDirectory = `${outputDirectory}/${FILES_DIRECTORY_NAME}`;
   const fileName = createFileName(title, getFileExtension(filePath));
   await fileSystem.makeDirectory(filesDirectory);
@@ -71,12 +72,7 @@ async function writePage(services, outputDirectory, pageId, pageNumber) {
 }
 
 /** Writes a zip with one Markdown file for each page of the book, and the pages' files. */
-export async function writeBookArchive(
-  services,
-  bookId,
-  archivePath,
-  {signal, onProgress},
-) {
+export async function writeBookArchive(services, bookId, archivePath, task) {
   const {database, fileSystem, zipArchive} = services;
   const outputDirectory = `${fileSystem.cacheDirectory}/export`;
   const pageIds = await listPageIds(database, bookId);
@@ -85,25 +81,20 @@ export async function writeBookArchive(
   await recreateDirectory(fileSystem, outputDirectory);
   try {
     for (const [pageIndex, pageId] of pageIds.entries()) {
-      if (signal.aborted) {
-        throw new AppError(
-          'EXPORT_CANCELLED',
-          `signal aborted at pageIndex ${pageIndex}`,
-        );
-      }
+      assertNotAborted(task.signal);
       await writePage(
         services,
         outputDirectory,
         pageId,
         String(pageIndex + 1).padStart(digitCount, '0'),
       );
-      onProgress(((pageIndex + 1) / pageIds.length) * PAGE_PROGRESS_SHARE);
+      task.onProgress(((pageIndex + 1) / pageIds.length) * PAGE_PROGRESS_SHARE);
     }
-    await zipArchive.createArchive([outputDirectory], archivePath, {
-      signal,
-      onProgress: fraction =>
-        onProgress(PAGE_PROGRESS_SHARE + fraction * (1 - PAGE_PROGRESS_SHARE)),
-    });
+    await zipArchive.createArchive(
+      [outputDirectory],
+      archivePath,
+      createSubtask(task, PAGE_PROGRESS_SHARE, 1),
+    );
   } finally {
     await fileSystem.remove(outputDirectory).catch(logError);
   }

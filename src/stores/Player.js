@@ -45,7 +45,7 @@ const Player = types
     },
   }))
   .actions(self => {
-    const {audioPlayer, fileSystem, mediaStorage} = getEnv(self);
+    const {audioPlayer, mediaStorage} = getEnv(self);
     // The native player rejects a command that overtakes the start of playback.
     const mutex = new Mutex();
     let loadedFilePath = null;
@@ -73,10 +73,6 @@ const Player = types
       });
     }
 
-    function checkFileExists(filePath) {
-      return fileSystem.exists(mediaStorage.resolveFilePath(filePath));
-    }
-
     function handleProgress(filePath, progress) {
       // An event that arrives during a command describes the state before it.
       if (filePath === loadedFilePath && !mutex.isLocked()) {
@@ -99,7 +95,7 @@ const Player = types
 
     async function startFile(filePath) {
       await unloadFile();
-      if (!(await checkFileExists(filePath))) {
+      if (!(await mediaStorage.hasFile(filePath))) {
         throw new AppError(
           'AUDIO_FILE_MISSING',
           `filePath ${filePath} does not exist`,
@@ -199,7 +195,7 @@ const Player = types
       stopPlaybackIfDeleted() {
         return runCommand(async () => {
           const filePath = self.currentFilePath;
-          if (filePath !== null && !(await checkFileExists(filePath))) {
+          if (filePath !== null && !(await mediaStorage.hasFile(filePath))) {
             await closeCurrentFile();
           }
         });

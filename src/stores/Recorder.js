@@ -9,8 +9,8 @@ import {
   isReserveDepleted,
   MAX_CLIP_DURATION_MS,
   MIN_CLIP_DURATION_MS,
-  MINUTE_MS,
 } from '../utils/recording_limits';
+import {MINUTE_MS} from '../utils/timestamps';
 import RecordingProgress from './models/RecordingProgress';
 import {getStores, runOperation} from './operations';
 import {

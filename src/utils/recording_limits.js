@@ -1,6 +1,6 @@
 import {AppError} from './app_error';
+import {MINUTE_MS} from './timestamps';
 
-export const MINUTE_MS = 60 * 1000;
 export const MAX_CLIP_DURATION_MS = 60 * MINUTE_MS;
 /** A shorter recording is an accidental tap, and may hold no audio frame. */
 export const MIN_CLIP_DURATION_MS = 500;

@@ -2,7 +2,8 @@ import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import PhoneIcon from 'react-native-heroicons/outline/PhoneIcon';
-import {MAX_CLIP_DURATION_MS, MINUTE_MS} from '../../utils/recording_limits';
+import {MAX_CLIP_DURATION_MS} from '../../utils/recording_limits';
+import {MINUTE_MS} from '../../utils/timestamps';
 import {useStore} from '../app_context';
 import Banner from '../common/banner';
 

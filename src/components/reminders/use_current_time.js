@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-
-const MINUTE_MS = 60 * 1000;
+import {MINUTE_MS} from '../../utils/timestamps';
 
 /** Returns the time in epoch milliseconds, updated at each full minute and on foregrounding. */
 export function useCurrentTime() {

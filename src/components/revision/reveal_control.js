@@ -8,11 +8,14 @@ import {countPassages} from '../../utils/highlights';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 
+export const NO_HIGHLIGHTS_HINT =
+  'Highlight text in a note, then hide it to test yourself.';
+
 /** Returns `{text}` to explain, or the props of the button to show. */
 function getContent(highlightMask, bookId, page) {
   const hasPassages = countPassages(page.note.displayedHtml) > 0;
   if (!hasPassages && highlightMask.lacksHighlights(bookId)) {
-    return {text: 'Highlight text in a note, then hide it to test yourself.'};
+    return {text: NO_HIGHLIGHTS_HINT};
   }
   if (!highlightMask.isEnabled) {
     return {

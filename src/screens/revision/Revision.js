@@ -14,6 +14,7 @@ import PageView from '../../components/pages/page_view';
 import {PAGE_AREA_STYLE} from '../../components/reader/page_surface';
 import Pager from '../../components/reader/pager';
 import BookEndCard from '../../components/revision/book_end_card';
+import {NO_HIGHLIGHTS_HINT} from '../../components/revision/reveal_control';
 import RevisionFooter from '../../components/revision/revision_footer';
 import RevisionHeader, {
   StopRevisingButton,
@@ -29,7 +30,7 @@ function NoHighlightsScreen({onIncludeAllPages}) {
       <EmptyState
         icon={PaintBrushIcon}
         title="No pages with highlights"
-        message="Highlight text in a note, then hide it to test yourself.">
+        message={NO_HIGHLIGHTS_HINT}>
         <Button label="Revise all pages" onPress={onIncludeAllPages} />
       </EmptyState>
     </Screen>

@@ -20,7 +20,7 @@ const AttachmentFiles = types
     const {fileSystem, mediaStorage} = getEnv(self);
 
     async function assertFileExists({filePath}) {
-      if (!(await fileSystem.exists(mediaStorage.resolveFilePath(filePath)))) {
+      if (!(await mediaStorage.hasFile(filePath))) {
         await getParent(self).loadContent();
         throw new AppError(
           'ATTACHMENT_MISSING',

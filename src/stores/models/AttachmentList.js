@@ -37,13 +37,12 @@ const AttachmentList = types
     },
   }))
   .actions(self => {
-    const {database, fileSystem, mediaStorage} = getEnv(self);
+    const {database, mediaStorage} = getEnv(self);
     let latestLoadId = 0;
 
     async function addFileStatus(row) {
       const isMissing =
-        row.filePath !== null &&
-        !(await fileSystem.exists(mediaStorage.resolveFilePath(row.filePath)));
+        row.filePath !== null && !(await mediaStorage.hasFile(row.filePath));
       return {...row, isMissing};
     }
 

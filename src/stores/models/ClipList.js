@@ -9,12 +9,11 @@ const ClipList = types
     clips: types.frozen([]),
   })
   .actions(self => {
-    const {database, fileSystem, mediaStorage} = getEnv(self);
+    const {database, mediaStorage} = getEnv(self);
     let loadCount = 0;
 
     async function addFileStatus(clip) {
-      const path = mediaStorage.resolveFilePath(clip.filePath);
-      return {...clip, isMissing: !(await fileSystem.exists(path))};
+      return {...clip, isMissing: !(await mediaStorage.hasFile(clip.filePath))};
     }
 
     return {
