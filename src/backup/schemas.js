@@ -23,7 +23,7 @@ function allowNull(schema) {
 
 const id = z.string().regex(/^[\w.:-]{1,128}$/);
 const name = z.string().min(1);
-const wholeNumber = z.int().min(0);
+const nonNegativeInteger = z.int().min(0);
 const zoom = z.number().min(MIN_ZOOM).max(MAX_ZOOM);
 const filePath = z.string().regex(/^media\/\w[\w.-]{0,200}$/);
 const timestamp = z.iso
@@ -35,7 +35,7 @@ export const ENTITY_SCHEMAS = {
   categories: z.object({
     id,
     name,
-    sortIndex: wholeNumber,
+    sortIndex: nonNegativeInteger,
     createdAt: timestamp,
     updatedAt: timestamp,
   }),
@@ -44,10 +44,10 @@ export const ENTITY_SCHEMAS = {
     categoryId: id,
     name,
     color: z.string().regex(/^#[0-9a-f]{6}$/i),
-    sortIndex: wholeNumber,
+    sortIndex: nonNegativeInteger,
     inRevisionQueue: z.boolean(),
-    revisionIndex: allowNull(wholeNumber),
-    lastPageIndex: wholeNumber,
+    revisionIndex: allowNull(nonNegativeInteger),
+    lastPageIndex: nonNegativeInteger,
     createdAt: timestamp,
     updatedAt: timestamp,
   }),
@@ -56,7 +56,7 @@ export const ENTITY_SCHEMAS = {
     bookId: id,
     type: z.enum(['note', 'voice', 'checklist']),
     title: allowNull(z.string()),
-    sortIndex: wholeNumber,
+    sortIndex: nonNegativeInteger,
     zoom,
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -65,14 +65,14 @@ export const ENTITY_SCHEMAS = {
     pageId: id,
     html: z.string(),
     plainText: z.string(),
-    revision: wholeNumber,
+    revision: nonNegativeInteger,
   }),
   voiceClips: z.object({
     id,
     pageId: id,
     filePath,
-    durationMs: wholeNumber,
-    sortIndex: wholeNumber,
+    durationMs: nonNegativeInteger,
+    sortIndex: nonNegativeInteger,
     createdAt: timestamp,
   }),
   checklistItems: z.object({
@@ -80,7 +80,7 @@ export const ENTITY_SCHEMAS = {
     pageId: id,
     text: z.string(),
     done: z.boolean(),
-    sortIndex: wholeNumber,
+    sortIndex: nonNegativeInteger,
   }),
   attachments: z.object({
     id,
@@ -90,8 +90,8 @@ export const ENTITY_SCHEMAS = {
     title: allowNull(z.string()),
     filePath: allowNull(filePath),
     mimeType: allowNull(z.string()),
-    sizeBytes: allowNull(wholeNumber),
-    sortIndex: wholeNumber,
+    sizeBytes: allowNull(nonNegativeInteger),
+    sortIndex: nonNegativeInteger,
     createdAt: timestamp,
   }),
   reminders: z.object({
@@ -123,12 +123,12 @@ export const MANIFEST_SCHEMA = z.object({
   formatVersion: z.int().min(1),
   createdAt: timestamp,
   counts: z.object({
-    categories: wholeNumber,
-    books: wholeNumber,
-    pages: wholeNumber,
-    attachments: wholeNumber,
-    clips: wholeNumber,
-    reminders: wholeNumber,
+    categories: nonNegativeInteger,
+    books: nonNegativeInteger,
+    pages: nonNegativeInteger,
+    attachments: nonNegativeInteger,
+    clips: nonNegativeInteger,
+    reminders: nonNegativeInteger,
   }),
   checksum: z.string().toLowerCase(),
 });

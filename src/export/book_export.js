@@ -9,8 +9,8 @@ import {formatClipLabel} from './page_text';
 
 const FILES_DIRECTORY_NAME = 'files';
 
-/** The share of the progress bar for writing pages; zipping takes the rest. */
-const PAGE_PROGRESS_SHARE = 0.7;
+/** The fraction of the progress bar for writing pages; zipping takes the rest. */
+const PAGE_PROGRESS_FRACTION = 0.7;
 
 /** Resolves with the copy's relative URL, or null when the file is missing. */
 async function copyMediaFile(
@@ -88,12 +88,14 @@ export async function writeBookArchive(services, bookId, archivePath, task) {
         pageId,
         String(pageIndex + 1).padStart(digitCount, '0'),
       );
-      task.onProgress(((pageIndex + 1) / pageIds.length) * PAGE_PROGRESS_SHARE);
+      task.onProgress(
+        ((pageIndex + 1) / pageIds.length) * PAGE_PROGRESS_FRACTION,
+      );
     }
     await zipArchive.createArchive(
       [outputDirectory],
       archivePath,
-      createSubtask(task, PAGE_PROGRESS_SHARE, 1),
+      createSubtask(task, PAGE_PROGRESS_FRACTION, 1),
     );
   } finally {
     await fileSystem.remove(outputDirectory).catch(logError);

@@ -6,7 +6,7 @@ import {describeSaveError} from '../utils/error_messages';
 import {getStores} from './operations';
 
 /** Leaves 200 ms of the 800 ms durability limit for the commit itself. */
-export const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_DELAY_MS = 600;
 export const RETRY_DELAY_MS = 3000;
 
 /**

@@ -32,7 +32,7 @@ const Backup = CancellableTask.named('Backup')
     }
 
     return {
-      /** A dismissal silences the reminder for one more interval. */
+      /** A dismissal suppresses the reminder for one more interval. */
       get isReminderDue() {
         const dismissedAt = getStores(self).settings.backupBannerDismissedAt;
         return (
@@ -95,7 +95,7 @@ const Backup = CancellableTask.named('Backup')
         return;
       }
       const {directory, fileName} = self.archive;
-      self.dismissMessages();
+      self.dismissOutcome();
       self.isExporting = true;
       try {
         const path = mediaStorage.resolveStoragePath(
@@ -142,7 +142,7 @@ const Backup = CancellableTask.named('Backup')
         if (!self.canStartOperation) {
           return false;
         }
-        self.dismissMessages();
+        self.dismissOutcome();
         const archive = yield self.runTask(writeArchive, 'BACKUP_FAILED');
         if (archive === null) {
           return false;
@@ -178,7 +178,7 @@ const Backup = CancellableTask.named('Backup')
       }),
 
       /** Clears the outcome of the last backup or restore. */
-      dismissMessages() {
+      dismissOutcome() {
         const {restore} = getStores(self);
         self.dismissError();
         restore.dismissError();

@@ -9,7 +9,7 @@ const SPEEDS = [1, 1.5, 2];
 /** Playback that ends further than this from the end of its file was interrupted. */
 const END_TOLERANCE_MS = 1500;
 
-/** The one sound that can play. Files are identified by their row's `filePath`. */
+/** Plays one file at a time. Files are identified by their row's `filePath`. */
 const Player = types
   .model('Player')
   .volatile(() => ({
@@ -46,7 +46,7 @@ const Player = types
   }))
   .actions(self => {
     const {audioPlayer, mediaStorage} = getEnv(self);
-    // The native player rejects a command that overtakes the start of playback.
+    // The native player rejects a command that arrives before playback has started.
     const mutex = new Mutex();
     let loadedFilePath = null;
 
@@ -118,7 +118,7 @@ const Player = types
     }
 
     return {
-      /** Plays from the file's last position, in place of any other sound. */
+      /** Plays from the file's last position, and stops any other file. */
       playFile(filePath) {
         return runCommand(async () => {
           if (getStores(self).recorder.isBusy) {

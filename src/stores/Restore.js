@@ -105,7 +105,7 @@ const Restore = CancellableTask.named('Restore')
         if (!backup.canStartOperation) {
           return false;
         }
-        backup.dismissMessages();
+        backup.dismissOutcome();
         const pickedFile = yield pickArchive();
         if (pickedFile !== null) {
           self.stagedBackup = yield self.runTask(

@@ -14,7 +14,7 @@ export const INDEXING_DELAY_MS = 100;
 /** Points of the note that stay visible above the matching paragraph. */
 const MATCH_PARAGRAPH_TOP = 48;
 
-function revealNoteMatch(note, query) {
+function scrollToNoteMatch(note, query) {
   const location = findTargetLocation(
     parseNoteParagraphs(note.displayedHtml).map(paragraph =>
       getPlainText(paragraph.inlineHtml),
@@ -31,13 +31,13 @@ function revealNoteMatch(note, query) {
   }
 }
 
-function revealChecklistMatch(checklist, query) {
+function scrollToChecklistMatch(checklist, query) {
   const location = findTargetLocation(
     checklist.items.map(item => item.text),
     query,
   );
   if (location !== null) {
-    checklist.revealItem(checklist.items[location.textIndex].id);
+    checklist.scrollToItem(checklist.items[location.textIndex].id);
   }
 }
 
@@ -46,7 +46,7 @@ const Search = types
   .model('Search')
   .volatile(() => ({
     /** Keeps the weakly held page, and its scroll anchor, until the reader shows it. */
-    revealedPage: null,
+    matchedPage: null,
   }))
   .actions(self => {
     const {database} = getEnv(self);
@@ -105,14 +105,14 @@ const Search = types
       },
 
       /** Scrolls the page to `query`, unless only its title or an attachment matches. */
-      revealMatch: flow(function* (pageId, query) {
+      scrollToMatch: flow(function* (pageId, query) {
         const page = getStores(self).openPages.getPage(pageId);
-        self.revealedPage = page;
+        self.matchedPage = page;
         yield page.loadPage();
         if (page.type === 'note') {
-          revealNoteMatch(page.note, query);
+          scrollToNoteMatch(page.note, query);
         } else if (page.type === 'checklist') {
-          revealChecklistMatch(page.checklist, query);
+          scrollToChecklistMatch(page.checklist, query);
         }
       }),
 

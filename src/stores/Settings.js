@@ -15,7 +15,7 @@ const Settings = types
     lastReadBookId: types.maybeNull(types.string),
     backupBannerDismissedAt: types.maybeNull(types.string),
 
-    /** `{bookId, pageId}` of the step at which revision mode resumes. */
+    /** `{bookId, pageId, pageIndex}` of the step at which revision mode resumes. */
     revisionPosition: types.frozen(null),
     revisesHighlightedPagesOnly: false,
   })

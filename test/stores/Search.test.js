@@ -20,8 +20,8 @@ async function launchIndexedReader() {
   return app;
 }
 
-async function revealMatch({store}, pageId, queryText) {
-  await store.search.revealMatch(pageId, parseSearchQuery(queryText));
+async function scrollToMatch({store}, pageId, queryText) {
+  await store.search.scrollToMatch(pageId, parseSearchQuery(queryText));
   return store.openPages.getPage(pageId);
 }
 
@@ -211,13 +211,13 @@ describe('scheduleIndexing', () => {
   });
 });
 
-describe('revealMatch', () => {
+describe('scrollToMatch', () => {
   test('anchors a note at the matching paragraph', async () => {
     const html =
       '<p>a<br>b</p><p></p><ul><li><p>c</p></li><li><p><b>Ca</b>fé</p></li></ul>';
     const app = await launchApp(describePages([{title: 'Note', html}]));
 
-    const page = await revealMatch(app, app.ids.Note, 'cafe');
+    const page = await scrollToMatch(app, app.ids.Note, 'cafe');
 
     expect(page.note.scrollAnchor).toMatchObject({
       paragraphIndex: 4,
@@ -229,7 +229,7 @@ describe('revealMatch', () => {
     const html = '<p>first</p><p>12345678 end</p>';
     const app = await launchApp(describePages([{title: 'Note', html}]));
 
-    const page = await revealMatch(app, app.ids.Note, 'end');
+    const page = await scrollToMatch(app, app.ids.Note, 'end');
 
     expect(page.note.scrollAnchor.matchFraction).toBe(0.75);
   });
@@ -237,16 +237,16 @@ describe('revealMatch', () => {
   test('sets no anchor when only the title matches', async () => {
     const app = await launchApp(SEARCH_LIBRARY);
 
-    const page = await revealMatch(app, app.ids.Membranes, 'membranes');
+    const page = await scrollToMatch(app, app.ids.Membranes, 'membranes');
 
     expect(page.note.scrollAnchor).toBeNull();
   });
 
-  test('reveals the matching checklist item', async () => {
+  test('scrolls to the matching checklist item', async () => {
     const app = await launchApp(SEARCH_LIBRARY);
 
-    const page = await revealMatch(app, app.ids['To do'], 'flash');
+    const page = await scrollToMatch(app, app.ids['To do'], 'flash');
 
-    expect(page.checklist.revealedItemId).toBe(app.ids['Make flashcards']);
+    expect(page.checklist.scrollTargetItemId).toBe(app.ids['Make flashcards']);
   });
 });

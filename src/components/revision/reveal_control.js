@@ -44,7 +44,7 @@ function getContent(highlightMask, bookId, page) {
 /** Reveals or hides the highlights of `page`. */
 function RevealControl({highlightMask, bookId, page}) {
   useEffect(() => {
-    highlightMask.checkBook(bookId);
+    highlightMask.loadHighlightStatus(bookId);
   }, [bookId, highlightMask]);
 
   const {text, ...buttonProps} = getContent(highlightMask, bookId, page);

@@ -20,7 +20,7 @@ function formatFraction({previousElementSibling, nextElementSibling}, terms) {
   return prefix + terms.map(groupTerm).join('/') + suffix;
 }
 
-function attachIndices(base = '', subscript = '', superscript = '') {
+function formatScriptedTerm(base = '', subscript = '', superscript = '') {
   return (
     base +
     formatInNotation(subscript, SUBSCRIPT) +
@@ -48,16 +48,16 @@ function formatMathElement(element) {
     case 'munder':
     case 'msubsup':
     case 'munderover':
-      return attachIndices(...terms);
+      return formatScriptedTerm(...terms);
     case 'msup':
     case 'mover':
-      return attachIndices(terms[0], '', terms[1]);
+      return formatScriptedTerm(terms[0], '', terms[1]);
     case 'mfrac':
       return formatFraction(element, terms);
     case 'msqrt':
       return `√${groupTerm(terms.join(''))}`;
     case 'mroot':
-      return `${attachIndices('', '', terms[1])}√${groupTerm(terms[0])}`;
+      return `${formatScriptedTerm('', '', terms[1])}√${groupTerm(terms[0])}`;
     case 'mfenced':
       return `(${terms.join(', ')})`;
     case 'mtr':

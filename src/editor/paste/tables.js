@@ -28,30 +28,30 @@ function isLayoutRow(row) {
 }
 
 /** Returns a Map from each cell to its column index, which merged cells shift. */
-function getColumnIndices(rows) {
-  const columnIndices = new Map();
-  const nextFreeRowIndices = [];
+function getColumnIndexes(rows) {
+  const columnIndexes = new Map();
+  const nextFreeRowIndexes = [];
   rows.forEach((row, rowIndex) => {
     let columnIndex = 0;
     for (const cell of row.children) {
-      while (nextFreeRowIndices[columnIndex] > rowIndex) {
+      while (nextFreeRowIndexes[columnIndex] > rowIndex) {
         columnIndex += 1;
       }
-      columnIndices.set(cell, columnIndex);
+      columnIndexes.set(cell, columnIndex);
       const endColumnIndex = columnIndex + (cell.colSpan ?? 1);
       for (; columnIndex < endColumnIndex; columnIndex++) {
-        nextFreeRowIndices[columnIndex] = rowIndex + (cell.rowSpan ?? 1);
+        nextFreeRowIndexes[columnIndex] = rowIndex + (cell.rowSpan ?? 1);
       }
     }
   });
-  return columnIndices;
+  return columnIndexes;
 }
 
 /** Writes one separator a column, so a value after a merged cell stays in its column. */
-function separateCells(row, columnIndices) {
+function separateCells(row, columnIndexes) {
   let previousColumnIndex = 0;
   for (const cell of [...row.children]) {
-    const columnIndex = columnIndices.get(cell);
+    const columnIndex = columnIndexes.get(cell);
     cell.before(CELL_SEPARATOR.repeat(columnIndex - previousColumnIndex));
     previousColumnIndex = columnIndex;
   }
@@ -67,10 +67,10 @@ export function convertTables(body) {
     const rows = findElements(table, ROW_SELECTOR).filter(
       row => row.closest(TABLE_SELECTOR) === table,
     );
-    const columnIndices = getColumnIndices(rows);
+    const columnIndexes = getColumnIndexes(rows);
     for (const row of rows) {
       if (!isLayoutRow(row)) {
-        separateCells(row, columnIndices);
+        separateCells(row, columnIndexes);
       }
     }
   }

@@ -32,7 +32,7 @@ function BackupScreen() {
     }, [backup]),
   );
 
-  useEffect(() => () => backup.dismissMessages(), [backup]);
+  useEffect(() => () => backup.dismissOutcome(), [backup]);
 
   // On a short screen the banners are scrolled out of view when a button is tapped.
   useEffect(() => {

@@ -25,7 +25,7 @@ export default function SearchScreen({navigation, route: {params}}) {
     Keyboard.dismiss();
     openReader(navigation, {bookId, pageId});
     if (pageId !== undefined) {
-      search.revealMatch(pageId, session.results.query);
+      search.scrollToMatch(pageId, session.results.query);
     }
   });
 

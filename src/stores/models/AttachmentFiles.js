@@ -51,7 +51,7 @@ const AttachmentFiles = types
       },
 
       shareFile: flow(function* (row) {
-        // A second share would remove the copy that the first one is offering.
+        // A second share would remove the copy that the first one is sharing.
         if (!self.isSharing) {
           self.isSharing = true;
           yield runOperation(self, () => shareCopy(row));

@@ -77,7 +77,7 @@ const AttachmentList = types
       );
     }
 
-    function restoreLink({id, kind, url, title, createdAt}, index) {
+    function reinsertLink({id, kind, url, title, createdAt}, index) {
       const columns = {id, kind, url, title, createdAt};
       return commitChange(async transaction => {
         await repository.insertAttachment(transaction, self.pageId, columns);
@@ -156,7 +156,7 @@ const AttachmentList = types
         const index = self.rows.indexOf(link);
         if (link && (await commitDeletion(attachmentId))) {
           getStores(self).notices.showUndoNotice('Link removed', () =>
-            restoreLink(link, index),
+            reinsertLink(link, index),
           );
         }
       },

@@ -11,8 +11,8 @@ const Checklist = types
   .volatile(() => ({
     /** `{id, text, done}` rows. A change replaces only the rows that it affects. */
     items: [],
-    /** The item that the list scrolls to and highlights, or null. */
-    revealedItemId: null,
+    /** The item that the list scrolls to and tints, or null. */
+    scrollTargetItemId: null,
   }))
   .views(self => ({
     get doneCount() {
@@ -60,7 +60,7 @@ const Checklist = types
     }
 
     /** This Undo cannot fail: autosave retries its write. */
-    function offerUndo(message, undoChange) {
+    function showUndoNotice(message, undoChange) {
       notices.showUndoNotice(message, async () => {
         await undoChange();
         return true;
@@ -120,12 +120,12 @@ const Checklist = types
         if (index !== -1) {
           const item = self.items[index];
           self.removeItem(itemId);
-          offerUndo('Item deleted', () => self.restoreItem(item, index));
+          showUndoNotice('Item deleted', () => self.reinsertItem(item, index));
         }
         return autosave.flushEdits();
       },
 
-      restoreItem(item, index) {
+      reinsertItem(item, index) {
         if (!self.getItem(item.id)) {
           insertRows(index, [item]);
         }
@@ -137,7 +137,7 @@ const Checklist = types
           self.items.filter(item => item.done).map(item => item.id),
         );
         if (itemIds.size > 0) {
-          offerUndo('All items unticked', () =>
+          showUndoNotice('All items unticked', () =>
             self.setItemsDone(itemIds, true),
           );
         }
@@ -153,13 +153,13 @@ const Checklist = types
         return autosave.flushEdits();
       },
 
-      /** Scrolls to the item as soon as the list is on show. */
-      revealItem(itemId) {
-        self.revealedItemId = itemId;
+      /** Scrolls to the item as soon as the list is visible. */
+      scrollToItem(itemId) {
+        self.scrollTargetItemId = itemId;
       },
 
-      clearRevealedItem() {
-        self.revealedItemId = null;
+      clearScrollTarget() {
+        self.scrollTargetItemId = null;
       },
     };
   });

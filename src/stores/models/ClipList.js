@@ -10,7 +10,7 @@ const ClipList = types
   })
   .actions(self => {
     const {database, mediaStorage} = getEnv(self);
-    let loadCount = 0;
+    let latestLoadId = 0;
 
     async function addFileStatus(clip) {
       return {...clip, isMissing: !(await mediaStorage.hasFile(clip.filePath))};
@@ -18,11 +18,11 @@ const ClipList = types
 
     return {
       loadContent: flow(function* () {
-        const loadNumber = ++loadCount;
+        const loadId = ++latestLoadId;
         const rows = yield listFinishedClips(database, getParent(self).id);
         const clips = yield Promise.all(rows.map(addFileStatus));
         // File checks can finish out of order, and an older load has older rows.
-        if (loadNumber === loadCount) {
+        if (loadId === latestLoadId) {
           self.clips = clips;
         }
       }),

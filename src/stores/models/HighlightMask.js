@@ -34,7 +34,7 @@ const HighlightMask = types
         : 0;
     },
 
-    /** False until `checkBook` has found that the book has none. */
+    /** False until `loadHighlightStatus` has found that the book has none. */
     lacksHighlights(bookId) {
       return self.hasHighlightsByBookId.get(bookId) === false;
     },
@@ -66,7 +66,7 @@ const HighlightMask = types
       self.revealedPageIds.remove(pageId);
     },
 
-    checkBook: flow(function* (bookId) {
+    loadHighlightStatus: flow(function* (bookId) {
       try {
         const pageIds = yield listHighlightedPageIds(
           getEnv(self).database,

@@ -9,7 +9,7 @@ import {commitTransaction, getStores, runOperation} from '../operations';
 import NoteEditor from './NoteEditor';
 import PageList from './PageList';
 
-/** The book in the reader: the order of its pages, and the page on show. */
+/** The book in the reader: the order of its pages, and the current page. */
 const OpenBook = types
   .model('OpenBook', {
     id: types.string,
@@ -47,7 +47,7 @@ const OpenBook = types
     }
 
     return {
-      /** Ends editing, saves, and lets the search index catch up. */
+      /** Ends editing, saves, and schedules search indexing. */
       async leavePage() {
         self.editor.releaseDocument();
         self.currentPage?.checklist.editor.stopEditing();
@@ -116,7 +116,7 @@ const OpenBook = types
         return isCommitted;
       }),
 
-      /** Ignores a request for a page that is no longer on show, or failed to load. */
+      /** Ignores a request for a page that is no longer current, or failed to load. */
       editNote(page, caret) {
         if (page === self.currentPage && page.isLoaded) {
           self.editor.startEditing(page, caret);

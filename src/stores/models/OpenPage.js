@@ -10,7 +10,7 @@ import Checklist from './Checklist';
 import ClipList from './ClipList';
 import Note from './Note';
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 /** A page in memory. Of `note`, `voice` and `checklist`, only the one named by `type` is used. */
 const OpenPage = types

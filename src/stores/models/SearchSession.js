@@ -16,7 +16,7 @@ const SearchSession = types
   .volatile(() => ({
     queryText: '',
     /**
-     * The latest completed search, which stays on show while a newer one runs:
+     * The latest completed search, which stays visible while a newer one runs:
      * `{queryText, query, books, pages, pageCount, unreadDocumentIds, isIndexCurrent}`.
      * `pages` holds the results read so far, of `pageCount`.
      */
@@ -93,7 +93,7 @@ const SearchSession = types
         return self.runSearch();
       },
 
-      /** Reads as many results as are on show, so that the list keeps its position. */
+      /** Reads as many results as are visible, so that the list keeps its position. */
       refreshResults() {
         const shownCount = self.results?.pages.length ?? 0;
         return self.runSearch(Math.max(shownCount, RESULT_BATCH_SIZE));

@@ -33,7 +33,9 @@ function ChecklistRow({
   const {editor} = checklist;
   // With `computed`, a change of item renders the two rows that it concerns, not all.
   const hasInput = computed(() => editor.hasInput(item.id)).get();
-  const isRevealed = computed(() => checklist.revealedItemId === item.id).get();
+  const isScrollTarget = computed(
+    () => checklist.scrollTargetItemId === item.id,
+  ).get();
   const isBlank = isBlankText(item.text);
   const label = isBlank ? 'Empty item' : item.text;
   const textStyle = [
@@ -77,7 +79,7 @@ function ChecklistRow({
       }
       style={[
         styles.row,
-        isRevealed && styles.revealedRow,
+        isScrollTarget && styles.scrollTargetRow,
         isDragging && styles.draggedRow,
       ]}>
       <ItemCheckbox
@@ -118,7 +120,7 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingBottom: SEPARATOR_HEIGHT,
     borderRadius: RADIUS.card,
   },
-  revealedRow: {backgroundColor: colors.accentSurface},
+  scrollTargetRow: {backgroundColor: colors.accentSurface},
   draggedRow: {backgroundColor: colors.surfaceRaised},
   text: {flex: 1},
   doneText: {textDecorationLine: 'line-through'},

@@ -40,8 +40,8 @@ function ItemList({page, isCurrent, isReadOnly}) {
 
   const handleHeightChange = useStableCallback((itemId, height) => {
     setRowHeight(itemId, height);
-    // Any measured height can displace the revealed item from its estimated offset.
-    if (checklist.editor.hasInput(itemId) || checklist.revealedItemId) {
+    // Any measured height can displace the scroll target from its estimated offset.
+    if (checklist.editor.hasInput(itemId) || checklist.scrollTargetItemId) {
       updateScrollOffset();
     }
   });
@@ -94,7 +94,7 @@ function ItemList({page, isCurrent, isReadOnly}) {
       onMove={({row, toIndex}) => checklist.moveItem(row.id, toIndex)}
       onContainerLayout={({layout}) => setViewport(layout)}
       onScrollOffsetChange={handleScrollOffsetChange}
-      onScrollBeginDrag={() => checklist.clearRevealedItem()}
+      onScrollBeginDrag={() => checklist.clearScrollTarget()}
     />
   );
 }

@@ -2,25 +2,25 @@ import {useEffect, useRef} from 'react';
 import {clampNumber} from '../../../utils/numbers';
 import {useStableCallback} from '../../common/use_stable_callback';
 
-const REVEAL_DURATION_MS = 2500;
-const REVEAL_VIEW_POSITION = 0.3;
+const TARGET_TINT_DURATION_MS = 2500;
+const TARGET_VIEW_POSITION = 0.3;
 
 /**
  * Keeps the edited item inside a viewport that the keyboard resizes, and scrolls
- * to the revealed item. Call it from an observer component.
+ * to `scrollTargetItemId`. Call it from an observer component.
  */
 export function useChecklistScrolling(
   checklist,
   viewportHeight,
   getItemLayout,
 ) {
-  const {revealedItemId, clearRevealedItem} = checklist;
+  const {scrollTargetItemId, clearScrollTarget} = checklist;
   const {editedItemId} = checklist.editor;
   const listRef = useRef(null);
   const scrollOffsetRef = useRef(0);
 
   const updateScrollOffset = useStableCallback(() => {
-    const index = checklist.getItemIndex(editedItemId ?? revealedItemId);
+    const index = checklist.getItemIndex(editedItemId ?? scrollTargetItemId);
     if (index === -1 || viewportHeight === 0) {
       return;
     }
@@ -29,7 +29,7 @@ export function useChecklistScrolling(
     const freeHeight = viewportHeight - length;
     const targetOffset =
       editedItemId === null
-        ? offset - Math.max(freeHeight, 0) * REVEAL_VIEW_POSITION
+        ? offset - Math.max(freeHeight, 0) * TARGET_VIEW_POSITION
         : clampNumber(
             scrollOffsetRef.current,
             offset - Math.max(freeHeight, 0),
@@ -45,18 +45,18 @@ export function useChecklistScrolling(
 
   useEffect(updateScrollOffset, [
     editedItemId,
-    revealedItemId,
+    scrollTargetItemId,
     updateScrollOffset,
     viewportHeight,
   ]);
 
   useEffect(() => {
-    if (revealedItemId === null) {
+    if (scrollTargetItemId === null) {
       return undefined;
     }
-    const timer = setTimeout(clearRevealedItem, REVEAL_DURATION_MS);
+    const timer = setTimeout(clearScrollTarget, TARGET_TINT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [clearRevealedItem, revealedItemId]);
+  }, [clearScrollTarget, scrollTargetItemId]);
 
   return {
     listRef,
