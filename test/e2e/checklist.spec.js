@@ -1,5 +1,5 @@
-import {describeChecklist} from '../fixtures/checklists';
-import {createNames, describePages} from '../fixtures/library_descriptions';
+import {createNames, describeChecklist} from '../fixtures/checklists';
+import {describePages} from '../fixtures/library_descriptions';
 import {getButton, queryDatabase, relaunchApp, tapButton} from './support/app';
 import {
   editItem,

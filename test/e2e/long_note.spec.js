@@ -1,4 +1,5 @@
-import {createNames, describePages} from '../fixtures/library_descriptions';
+import {createNames} from '../fixtures/checklists';
+import {describePages} from '../fixtures/library_descriptions';
 import {tapButton} from './support/app';
 import {
   getEditor,

@@ -1,4 +1,5 @@
-import {createNames, describeNotes} from '../fixtures/library_descriptions';
+import {createNames} from '../fixtures/checklists';
+import {describeNotes} from '../fixtures/library_descriptions';
 import {
   chooseMenuItem,
   closeSheetWith,

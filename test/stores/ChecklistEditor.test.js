@@ -1,6 +1,5 @@
 import {launchReader} from '../fixtures/app';
-import {describeChecklist} from '../fixtures/checklists';
-import {createNames} from '../fixtures/library_descriptions';
+import {createNames, describeChecklist} from '../fixtures/checklists';
 
 /** Launches a checklist of `texts`, with the input of `focusedText` focused. */
 async function launchEditor(texts, focusedText) {

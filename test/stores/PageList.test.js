@@ -1,11 +1,7 @@
 import {describePageSummary} from '../../src/utils/page_summaries';
 import {launchReader} from '../fixtures/app';
-import {describeChecklist} from '../fixtures/checklists';
-import {
-  createNames,
-  describeNotes,
-  describePages,
-} from '../fixtures/library_descriptions';
+import {createNames, describeChecklist} from '../fixtures/checklists';
+import {describeNotes, describePages} from '../fixtures/library_descriptions';
 
 const LINK = {kind: 'link', url: 'https://example.org'};
 
