@@ -30,7 +30,7 @@ body,
   field-sizing: content;
 }
 
-/* A page that is not on show takes no focus. */
+/* A page that is not visible takes no focus. */
 .device-screen [aria-hidden='true'][style*='opacity: 0;'] {
   visibility: hidden;
 }

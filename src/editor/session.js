@@ -35,7 +35,7 @@ function replaceDocument(editor, html) {
 }
 
 /** `caret` is a scroll anchor and a point in the viewport, or null for the end of the note. */
-function placeCaret({view, state}, caret) {
+function setCaret({view, state}, caret) {
   let selection = Selection.atEnd(state.doc);
   if (caret) {
     scrollToAnchor(caret);
@@ -119,7 +119,7 @@ export function startSession(editor) {
     },
 
     focusEditor({caret}) {
-      placeCaret(editor, caret);
+      setCaret(editor, caret);
       sendToHost({type: 'editorFocused', documentId});
     },
 

@@ -9,6 +9,9 @@ export const ICON_SIZE = 22;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 
+export const DOUBLE_TAP_DELAY_MS = 250;
+export const DOUBLE_TAP_MAX_DISTANCE = 24;
+
 /** Caps the system font scale for text in bars, which cannot scroll or wrap. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 

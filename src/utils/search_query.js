@@ -1,7 +1,7 @@
 import {normalizeSearchText} from './search_normalization';
 
 /** Bounds the SQL statement for a pasted passage. The longest terms are kept. */
-export const MAX_TERM_COUNT = 32;
+const MAX_TERM_COUNT = 32;
 
 /**
  * Returns `{terms, targets}`, both normalized, or null if `text` has no term.

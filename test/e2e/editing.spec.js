@@ -9,7 +9,7 @@ import {
 import {
   getEditor,
   getReadingView,
-  getStoredNotes,
+  readStoredNotes,
   launchReader,
   openBook,
   pasteIntoEditor,
@@ -24,7 +24,7 @@ async function launchEditor(page, html = '') {
 }
 
 function expectStoredNotes(page, ...expectedNotes) {
-  return expect.poll(() => getStoredNotes(page)).toEqual(expectedNotes);
+  return expect.poll(() => readStoredNotes(page)).toEqual(expectedNotes);
 }
 
 test('acceptance 4: typed text and a bold word survive a force quit after 2 seconds', async ({

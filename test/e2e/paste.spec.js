@@ -3,7 +3,7 @@ import {tapButton} from './support/app';
 import {
   getEditor,
   getReadingView,
-  getStoredNotes,
+  readStoredNotes,
   launchReader,
   pasteIntoEditor,
   startEditing,
@@ -25,7 +25,7 @@ test('acceptance 5: pasted bold text is kept and the script is absent', async ({
   await tapButton(page, 'Done');
 
   await expect
-    .poll(() => getStoredNotes(page))
+    .poll(() => readStoredNotes(page))
     .toEqual(['<p>Cells <b>divide</b></p>']);
   await expect(
     getReadingView(page).getByText('divide', {exact: true}),
@@ -39,7 +39,7 @@ test('a paste past 1 MB shows a message and leaves the note unchanged', async ({
 
   await expect(page.getByText('That’s too much for one page')).toBeVisible();
   await expect(getEditor(page)).toHaveText('Cells');
-  expect(await getStoredNotes(page)).toEqual(['<p>Cells </p>']);
+  expect(await readStoredNotes(page)).toEqual(['<p>Cells </p>']);
 });
 
 test('a relative link does not resolve against the address of the app', async ({
@@ -50,7 +50,7 @@ test('a relative link does not resolve against the address of the app', async ({
   });
 
   await expect
-    .poll(() => getStoredNotes(page))
+    .poll(() => readStoredNotes(page))
     .toEqual(['<p>Cells divide</p>']);
 });
 

@@ -12,7 +12,7 @@ import {
   expectPosition,
   getPageNumberField,
   getReadingView,
-  getStoredNotes,
+  readStoredNotes,
   getTitleField,
   launchReader,
   waitForEditor,
@@ -81,7 +81,7 @@ test('a new page is inserted after the current one', async ({page}) => {
   await closeSheetWith(page, 'Text note');
   await waitForEditor(page);
 
-  expect(await getStoredNotes(page)).toEqual([
+  expect(await readStoredNotes(page)).toEqual([
     '<p>Text of First</p>',
     '',
     '<p>Text of Second</p>',

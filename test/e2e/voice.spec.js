@@ -11,7 +11,7 @@ import {swipeBy} from './support/gestures';
 import {
   expectPosition,
   getEditor,
-  getStoredNotes,
+  readStoredNotes,
   openBook,
   startEditing,
 } from './support/reader';
@@ -91,7 +91,7 @@ test('a recording continues while typing on another page, and its clip is on the
   await tapButton(page, 'Previous page');
 
   await expect(getClip(page, 1)).toBeVisible();
-  await expect.poll(() => getStoredNotes(page)).toEqual(['<p>ATP</p>']);
+  await expect.poll(() => readStoredNotes(page)).toEqual(['<p>ATP</p>']);
 });
 
 test('the recording bar leads back to its page, where it hides', async ({

@@ -129,7 +129,7 @@ test('two quick presses on a player button both count and keep the zoom', async 
   );
 });
 
-test('zooming far down a long note keeps the first visible paragraph on show', async ({
+test('zooming far down a long note keeps the first visible paragraph in the viewport', async ({
   page,
 }) => {
   const html = Array.from(

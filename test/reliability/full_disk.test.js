@@ -8,7 +8,7 @@ import {
   restoreBackup,
 } from '../fixtures/backup';
 import {buildArchive} from '../fixtures/backup_archives';
-import {getStoredClips} from '../fixtures/voice';
+import {readStoredClips} from '../fixtures/voice';
 import {limitEveryTransaction} from './database_size_limit';
 import {buildStoredSnapshot, readDisplayedSnapshot} from './snapshots';
 import {
@@ -163,7 +163,7 @@ describe.each(Object.entries(DATABASE_FAULTS))('when %s', (fault, fillDisk) => {
     await app.store.handleAppStateChange('active');
 
     expect(messageText).toContain('Check that your phone has free space');
-    expect(await getStoredClips(app)).toEqual({
+    expect(await readStoredClips(app)).toEqual({
       durationsMs: [2000, 5000],
       fileCount: 2,
     });

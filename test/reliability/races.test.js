@@ -9,7 +9,7 @@ import {
   restoreBackup,
 } from '../fixtures/backup';
 import {describePages} from '../fixtures/library_descriptions';
-import {getStoredClips, launchRecording} from '../fixtures/voice';
+import {readStoredClips, launchRecording} from '../fixtures/voice';
 import {
   AUTOSAVE_COMMANDS,
   launchWritableLibrary,
@@ -56,7 +56,10 @@ describe('a double tap', () => {
   test('on Untick all leaves an Undo that restores the ticks', async () => {
     const {checklist, store} = await launchWritableLibrary();
 
-    await Promise.all([checklist.untickAllItems(), checklist.untickAllItems()]);
+    await Promise.all([
+      checklist.uncheckAllItems(),
+      checklist.uncheckAllItems(),
+    ]);
     await store.notices.current.action.onPress();
 
     expect(checklist.doneCount).toBe(1);
@@ -163,5 +166,5 @@ test('a backup holds the duration of a clip whose save had failed', async () => 
 
   await restoreBackup(app, await exportBackup(app));
 
-  expect((await getStoredClips(app)).durationsMs).toEqual([5000]);
+  expect((await readStoredClips(app)).durationsMs).toEqual([5000]);
 });

@@ -111,5 +111,5 @@ export const AUTOSAVE_COMMANDS = {
   toggleItem: ({checklist, ids}) => checklist.toggleItem(ids.Write),
   moveItem: ({checklist, ids}) => checklist.moveItem(ids.Write, 0),
   deleteItem: ({checklist, ids}) => checklist.deleteItem(ids.Read),
-  untickAllItems: ({checklist}) => checklist.untickAllItems(),
+  uncheckAllItems: ({checklist}) => checklist.uncheckAllItems(),
 };

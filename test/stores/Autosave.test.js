@@ -1,5 +1,5 @@
 import {launchReader, relaunchApp} from '../fixtures/app';
-import {getStoredNotes} from '../fixtures/editor';
+import {readStoredNotes} from '../fixtures/editor';
 import {describePages} from '../fixtures/library_descriptions';
 
 async function launchEmptyNote() {
@@ -14,7 +14,7 @@ test('an edit is stored within 800 ms', async () => {
   page.note.replaceBlocks(['<p>a</p>']);
   await jest.advanceTimersByTimeAsync(800);
 
-  expect(await getStoredNotes(database)).toEqual(['<p>a</p>']);
+  expect(await readStoredNotes(database)).toEqual(['<p>a</p>']);
 });
 
 test('a kill after 5 s of continuous typing loses at most the last 800 ms', async () => {
@@ -58,7 +58,7 @@ test('an edit made during a commit is stored by the next one', async () => {
   page.note.replaceBlocks(['<p>a</p>']);
   await jest.advanceTimersByTimeAsync(1600);
 
-  expect(await getStoredNotes(database)).toEqual(['<p>ab</p>']);
+  expect(await readStoredNotes(database)).toEqual(['<p>ab</p>']);
 });
 
 test.each(['inactive', 'background'])(
@@ -69,7 +69,7 @@ test.each(['inactive', 'background'])(
 
     await store.handleAppStateChange(appState);
 
-    expect(await getStoredNotes(database)).toEqual(['<p>a</p>']);
+    expect(await readStoredNotes(database)).toEqual(['<p>a</p>']);
   },
 );
 
@@ -79,7 +79,7 @@ test('closing the book stores an edit without waiting', async () => {
 
   await store.reader.closeBook(book.id);
 
-  expect(await getStoredNotes(database)).toEqual(['<p>abc</p>']);
+  expect(await readStoredNotes(database)).toEqual(['<p>abc</p>']);
 });
 
 test('a failed save is retried after the book was closed', async () => {
@@ -91,7 +91,7 @@ test('a failed save is retried after the book was closed', async () => {
   services.database.setDiskFull(false);
   await jest.advanceTimersByTimeAsync(3000);
 
-  expect(await getStoredNotes(database)).toEqual(['<p>a</p>']);
+  expect(await readStoredNotes(database)).toEqual(['<p>a</p>']);
 });
 
 test('a page reopened after a failed save shows the unsaved text', async () => {
@@ -113,6 +113,6 @@ test('deleting a page with a pending save reports no error and writes nothing ba
   await book.deletePage(page.id);
   await jest.advanceTimersByTimeAsync(800);
 
-  expect(await getStoredNotes(database)).toEqual([]);
+  expect(await readStoredNotes(database)).toEqual([]);
   expect(store.notices.current).toBeNull();
 });

@@ -71,17 +71,17 @@ test('Undo restores a deleted item at its index, with its tick', async () => {
   expect(await getStoredColumn(database, 'done')).toEqual([1, 0, 1]);
 });
 
-test('untickAllItems unticks every item', async () => {
+test('uncheckAllItems unticks every item', async () => {
   const {page, database} = await launchReader(PART_DONE_LIBRARY);
 
-  await page.checklist.untickAllItems();
+  await page.checklist.uncheckAllItems();
 
   expect(await getStoredColumn(database, 'done')).toEqual([0, 0, 0]);
 });
 
-test('Undo after untickAllItems ticks only the items that were done', async () => {
+test('Undo after uncheckAllItems ticks only the items that were done', async () => {
   const {page, store, database} = await launchReader(PART_DONE_LIBRARY);
-  await page.checklist.untickAllItems();
+  await page.checklist.uncheckAllItems();
 
   await store.notices.current.action.onPress();
 

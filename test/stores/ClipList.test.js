@@ -1,6 +1,6 @@
 import {
   describeClip,
-  getStoredClips,
+  readStoredClips,
   launchRecording,
   launchVoicePage,
 } from '../fixtures/voice';
@@ -11,7 +11,7 @@ test('deleteClip removes the row and its file', async () => {
 
   await voice.deleteClip(voice.clips[0].id);
 
-  expect(await getStoredClips(app)).toEqual({
+  expect(await readStoredClips(app)).toEqual({
     durationsMs: [2000],
     fileCount: 1,
   });
@@ -36,7 +36,7 @@ test('a failed deleteClip keeps the clip and shows the error', async () => {
 
   await app.page.voice.deleteClip(app.page.voice.clips[0].id);
 
-  expect(await getStoredClips(app)).toEqual({
+  expect(await readStoredClips(app)).toEqual({
     durationsMs: [1000],
     fileCount: 1,
   });

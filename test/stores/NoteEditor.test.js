@@ -1,5 +1,5 @@
 import {launchReader} from '../fixtures/app';
-import {connectEditorPage, getStoredNotes} from '../fixtures/editor';
+import {connectEditorPage, readStoredNotes} from '../fixtures/editor';
 import {describeNotes} from '../fixtures/library_descriptions';
 
 const FIRST_CHANGE = {
@@ -30,7 +30,7 @@ test('a splice replaces only its blocks', async () => {
   emitMessage({...SPLICE, sequenceNumber: 2});
   await book.leavePage();
 
-  expect(await getStoredNotes(database)).toEqual([
+  expect(await readStoredNotes(database)).toEqual([
     '<p>a</p><p>c</p>',
     '<p>Text of B</p>',
   ]);
@@ -45,7 +45,7 @@ test('a change that arrives after the next page was loaded is stored on its own 
   emitMessage(FIRST_CHANGE);
   await book.leavePage();
 
-  expect(await getStoredNotes(database)).toEqual([
+  expect(await readStoredNotes(database)).toEqual([
     '<p>a</p><p>b</p>',
     '<p>Text of B</p>',
   ]);

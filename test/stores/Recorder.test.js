@@ -2,7 +2,7 @@ import {when} from 'mobx';
 import {MEGABYTE} from '../fixtures/sizes';
 import {
   describeClip,
-  getStoredClips,
+  readStoredClips,
   launchRecording,
   launchVoicePage,
 } from '../fixtures/voice';
@@ -44,7 +44,7 @@ describe('recording', () => {
     audioRecorder.advanceRecording(2000);
     await recorder.stopRecording();
 
-    expect(await getStoredClips(app)).toEqual({
+    expect(await readStoredClips(app)).toEqual({
       durationsMs: [2000],
       fileCount: 1,
     });
@@ -58,7 +58,7 @@ describe('recording', () => {
       app.recorder.stopRecording(),
     ]);
 
-    expect(await getStoredClips(app)).toEqual({
+    expect(await readStoredClips(app)).toEqual({
       durationsMs: [2000],
       fileCount: 1,
     });
@@ -70,7 +70,7 @@ describe('recording', () => {
     app.recorder.startRecording(app.page.id);
     await app.recorder.stopRecording();
 
-    expect(await getStoredClips(app)).toEqual(NO_CLIPS);
+    expect(await readStoredClips(app)).toEqual(NO_CLIPS);
     expect(app.notices.current.title).toBe('Too short to keep');
   });
 
@@ -82,7 +82,7 @@ describe('recording', () => {
 
     await app.recorder.startRecording(app.page.id);
 
-    expect(await getStoredClips(app)).toEqual(NO_CLIPS);
+    expect(await readStoredClips(app)).toEqual(NO_CLIPS);
     expect(app.notices.current.title).toBe('Recording couldn’t start');
   });
 
@@ -102,7 +102,7 @@ describe('recording', () => {
     await app.book.deletePage(app.page.id);
 
     expect(app.audioRecorder.isCapturing()).toBe(false);
-    expect(await getStoredClips(app)).toEqual(NO_CLIPS);
+    expect(await readStoredClips(app)).toEqual(NO_CLIPS);
   });
 
   test('deleting another page leaves the recording running', async () => {
@@ -152,7 +152,7 @@ describe('automatic stops', () => {
       await when(() => app.recorder.automaticStop !== null);
 
       expect(app.recorder.automaticStop).toEqual({pageId: app.page.id, reason});
-      expect(await getStoredClips(app)).toEqual({
+      expect(await readStoredClips(app)).toEqual({
         durationsMs: [durationMs],
         fileCount: 1,
       });
@@ -204,7 +204,7 @@ describe('free space', () => {
     expect(app.notices.current.message).toBe(
       'Free up 19.5 MB on your phone, then try again.',
     );
-    expect(await getStoredClips(app)).toEqual(NO_CLIPS);
+    expect(await readStoredClips(app)).toEqual(NO_CLIPS);
   });
 
   test('space for less than an hour is reported in minutes', async () => {
@@ -235,7 +235,7 @@ describe('free space', () => {
     fileSystem.setFreeSpace(0);
     await app.recorder.stopRecording();
 
-    expect((await getStoredClips(app)).durationsMs).toEqual([10000]);
+    expect((await readStoredClips(app)).durationsMs).toEqual([10000]);
   });
 });
 
@@ -250,7 +250,7 @@ describe('microphone permission', () => {
   test('a refusal creates no clip', async () => {
     const app = await startWhileDenied();
 
-    expect(await getStoredClips(app)).toEqual(NO_CLIPS);
+    expect(await readStoredClips(app)).toEqual(NO_CLIPS);
   });
 
   test.each([

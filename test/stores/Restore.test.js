@@ -16,7 +16,7 @@ import {
   zipEntries,
 } from '../fixtures/backup_archives';
 import {describeFullLibrary} from '../fixtures/backup_library';
-import {getStoredNotes} from '../fixtures/editor';
+import {readStoredNotes} from '../fixtures/editor';
 import {describeNotes} from '../fixtures/library_descriptions';
 import {getSnippets, runSearch} from '../fixtures/search';
 
@@ -208,7 +208,7 @@ describe('an unsaved edit', () => {
     await store.restore.replaceAll();
     await store.autosave.flushEdits();
 
-    expect(await getStoredNotes(database)).toEqual(['<p>Text of Enzymes</p>']);
+    expect(await readStoredNotes(database)).toEqual(['<p>Text of Enzymes</p>']);
   });
 
   test('is not written by a retry that waits for the restore’s transaction', async () => {
@@ -217,7 +217,7 @@ describe('an unsaved edit', () => {
 
     await app.store.restore.replaceAll();
 
-    expect(await getStoredNotes(app.database)).toEqual([
+    expect(await readStoredNotes(app.database)).toEqual([
       '<p>Text of Enzymes</p>',
     ]);
   });
@@ -231,6 +231,6 @@ describe('an unsaved edit', () => {
     await app.store.restore.replaceAll();
     await app.store.autosave.flushEdits();
 
-    expect(await getStoredNotes(app.database)).toEqual(['<p>unsaved</p>']);
+    expect(await readStoredNotes(app.database)).toEqual(['<p>unsaved</p>']);
   });
 });

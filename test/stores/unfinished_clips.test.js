@@ -1,5 +1,5 @@
 import {relaunchApp} from '../fixtures/app';
-import {getStoredClips, launchRecording} from '../fixtures/voice';
+import {readStoredClips, launchRecording} from '../fixtures/voice';
 
 async function stopWithFullDatabase() {
   const app = await launchRecording(5000);
@@ -15,7 +15,7 @@ test('after a kill, a finished file becomes a clip', async () => {
 
   const app = await relaunchApp(killedApp);
 
-  expect(await getStoredClips(app)).toEqual({
+  expect(await readStoredClips(app)).toEqual({
     durationsMs: [5000],
     fileCount: 1,
   });
@@ -25,7 +25,7 @@ test('after a kill, a finished file becomes a clip', async () => {
 test('after a kill, an unfinished file is removed and reported as lost', async () => {
   const app = await relaunchApp(await launchRecording(5000));
 
-  expect(await getStoredClips(app)).toEqual({durationsMs: [], fileCount: 0});
+  expect(await readStoredClips(app)).toEqual({durationsMs: [], fileCount: 0});
   expect(app.store.notices.current.title).toBe('A recording was lost');
 });
 
@@ -35,7 +35,7 @@ test('a recorder that fails to finish its file leaves no broken clip', async () 
 
   await app.recorder.stopRecording();
 
-  expect(await getStoredClips(app)).toEqual({durationsMs: [], fileCount: 0});
+  expect(await readStoredClips(app)).toEqual({durationsMs: [], fileCount: 0});
   expect(app.notices.current.title).toBe('A recording was lost');
 });
 
@@ -61,5 +61,5 @@ test('a read error during recovery keeps the file', async () => {
 
   await app.recorder.recoverUnfinishedClips();
 
-  expect(await getStoredClips(app)).toMatchObject({fileCount: 1});
+  expect(await readStoredClips(app)).toMatchObject({fileCount: 1});
 });

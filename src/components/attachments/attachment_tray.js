@@ -10,7 +10,7 @@ import AttachmentChipList from './attachment_chip_list';
 import AudioAttachmentPlayer from './audio_attachment_player';
 import {CHIP_HEIGHT} from './chip_parts';
 
-/** The foot of a page: its attachment chips, below the inline audio player. */
+/** The footer of a page: its attachment chips, below the inline audio player. */
 function AttachmentTray({page: {attachments}, isCurrent, isReadOnly}) {
   const isCompactHeight = useIsCompactHeight();
   const styles = useStyles();

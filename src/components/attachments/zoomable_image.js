@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import {DOUBLE_TAP_MAX_DISTANCE} from '../../theme/metrics';
 import {
   FITTED_TRANSFORM,
   scaleImage,
@@ -14,7 +15,6 @@ import {
 } from '../../utils/image_transform';
 
 const DOUBLE_TAP_SCALE = 2.5;
-const DOUBLE_TAP_MAX_DISTANCE = 24;
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const TIMING = {duration: 300, easing: Easing.out(Easing.cubic)};
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
-import {useTextScale} from '../pages/note/use_text_scale';
+import {useTextScale} from '../common/use_text_scale';
 
 const MAX_SINGLE_ROW_TEXT_SCALE = 1.5;
 

@@ -1,12 +1,9 @@
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
-import {describeError} from '../../utils/error_messages';
 import {useStore} from '../app_context';
 import AttachmentTray from '../attachments/attachment_tray';
-import Button from '../common/button';
-import EmptyState from '../common/empty_state';
+import ErrorState from '../common/error_state';
 import {useIsCompactHeight} from '../common/use_is_compact_height';
 import {useIsKeyboardVisible} from '../keyboard/use_is_keyboard_visible';
 import ChecklistBody from './checklist/checklist_body';
@@ -52,13 +49,7 @@ function PageView({
   }, [headerHeight, isEditingNote, onBodyTopChange]);
 
   if (page.loadError) {
-    return (
-      <EmptyState
-        icon={ExclamationTriangleIcon}
-        {...describeError(page.loadError)}>
-        <Button label="Try again" onPress={() => page.loadPage()} />
-      </EmptyState>
-    );
+    return <ErrorState error={page.loadError} onRetry={page.loadPage} />;
   }
   if (!page.isLoaded) {
     return null;

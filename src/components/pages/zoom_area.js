@@ -8,10 +8,12 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {
+  DOUBLE_TAP_DELAY_MS,
+  DOUBLE_TAP_MAX_DISTANCE,
+} from '../../theme/metrics';
 import {MAX_ZOOM, MIN_ZOOM} from '../../utils/zoom';
 
-export const DOUBLE_TAP_DELAY_MS = 250;
-const DOUBLE_TAP_MAX_DISTANCE = 24;
 // Android recognizes a pinch after 24 dp, but a list takes the touch after 8 dp.
 const SHOULD_PINCH_ON_SECOND_TOUCH = Platform.OS === 'android';
 

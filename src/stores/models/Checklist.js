@@ -132,7 +132,7 @@ const Checklist = types
         return autosave.flushEdits();
       },
 
-      untickAllItems() {
+      uncheckAllItems() {
         const itemIds = new Set(
           self.items.filter(item => item.done).map(item => item.id),
         );

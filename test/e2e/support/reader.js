@@ -59,7 +59,7 @@ export async function startEditing(page) {
 }
 
 /** Resolves with the stored HTML of every note, in page order. */
-export async function getStoredNotes(page) {
+export async function readStoredNotes(page) {
   const rows = await queryDatabase(
     page,
     'SELECT html FROM note_contents JOIN pages ON id = pageId ORDER BY sortIndex',

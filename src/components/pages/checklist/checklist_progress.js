@@ -34,7 +34,7 @@ function ChecklistProgress({checklist, isReadOnly}) {
           textVariant="captionStrong"
           label="Untick all"
           maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={() => checklist.untickAllItems()}
+          onPress={() => checklist.uncheckAllItems()}
         />
       )}
     </View>

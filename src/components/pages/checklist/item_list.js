@@ -2,15 +2,18 @@ import {observer} from 'mobx-react';
 import {useCallback, useContext, useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
-import {PAGE_PADDING, SPACING} from '../../../theme/metrics';
+import {
+  DOUBLE_TAP_DELAY_MS,
+  PAGE_PADDING,
+  SPACING,
+} from '../../../theme/metrics';
 import {MIN_ZOOM} from '../../../utils/zoom';
 import Button from '../../common/button';
 import SortableList from '../../common/sortable_list';
 import {useStableCallback} from '../../common/use_stable_callback';
 import {SwipeGestureContext} from '../../reader/swipe_gesture_context';
-import {useSingleTap} from '../note/use_single_tap';
-import {useTextScale} from '../note/use_text_scale';
-import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
+import {useSingleTap} from '../../common/use_single_tap';
+import {useTextScale} from '../../common/use_text_scale';
 import ChecklistRow from './checklist_row';
 import {ROW_MARGIN} from './item_metrics';
 import {useChecklistScrolling} from './use_checklist_scrolling';

@@ -10,8 +10,8 @@ import NoteHtmlProvider, {getParagraphFont} from './note_html_provider';
 import NoteParagraph from './note_paragraph';
 import {useNoteParagraphs} from './use_note_paragraphs';
 import {useScrollAnchor} from './use_scroll_anchor';
-import {useSingleTap} from './use_single_tap';
-import {useTextScale} from './use_text_scale';
+import {useSingleTap} from '../../common/use_single_tap';
+import {useTextScale} from '../../common/use_text_scale';
 
 const EMPTY_NOTE_HTML = '<p></p>';
 

@@ -5,7 +5,7 @@ import {EDITOR_HTML} from '../../../editor/editor_html.generated';
 import {useTheme} from '../../../theme/use_theme';
 import {useServices} from '../../app_context';
 import {PAGE_CONTENT_INSETS} from '../../reader/page_surface';
-import {useTextScale} from './use_text_scale';
+import {useTextScale} from '../../common/use_text_scale';
 
 /** The reader's one WebView. It stays mounted, and covers the note's body while editing. */
 function NoteEditorOverlay({book, top}) {

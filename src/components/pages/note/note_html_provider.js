@@ -4,7 +4,10 @@ import {
 } from '@native-html/render';
 import {useMemo} from 'react';
 import {Platform} from 'react-native';
-import {NOTE_TYPOGRAPHY} from '../../../theme/typography';
+import {
+  NOTE_TYPOGRAPHY,
+  RIGHT_TO_LEFT_TEXT_STYLE,
+} from '../../../theme/typography';
 import {useTheme} from '../../../theme/use_theme';
 import {PARAGRAPH_TAGS} from '../../../utils/note_format';
 import {useOpenLink} from '../../common/use_open_link';
@@ -52,7 +55,7 @@ function getEngineStyles(colors, textScale) {
     classesStyles: {
       hidden: {backgroundColor: colors.hiddenPassage},
       quoted: {color: colors.textSecondary},
-      rtl: {textAlign: 'right', writingDirection: 'rtl'},
+      rtl: RIGHT_TO_LEFT_TEXT_STYLE,
     },
   };
 }

@@ -23,7 +23,7 @@ async function scrollToAnchor(
   const viewOffset = paddingTop - paragraphTop;
   await scrollUntilStable(listRef, {index, viewOffset});
 
-  // The paragraph is measured only once it is on show, and the list may have unmounted by then.
+  // The paragraph is measured only once it is visible, and the list may have unmounted by then.
   const list = listRef.current;
   const layout = list?.getLayout(index);
   if (layout && matchFraction > 0) {

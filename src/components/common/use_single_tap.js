@@ -1,5 +1,5 @@
 import {useEffect, useMemo} from 'react';
-import {DOUBLE_TAP_DELAY_MS} from '../zoom_area';
+import {DOUBLE_TAP_DELAY_MS} from '../../theme/metrics';
 
 /**
  * Tells a single tap from a double tap across several Pressables. Each calls
