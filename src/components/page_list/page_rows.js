@@ -64,6 +64,8 @@ function PageRows({book, onOpenPage}) {
       })}
       initialScrollIndex={Math.min(initialScrollIndex, rows.length - 1)}
       initialNumToRender={visibleRowCount + 1}
+      // A large batch of offscreen rows would delay the summaries of the visible ones.
+      maxToRenderPerBatch={3}
       contentContainerStyle={{paddingBottom: insets.bottom + SPACING.sm}}
       onMove={({row, toIndex}) => book.reorderPage(row.id, toIndex)}
       onPendingMoveChange={pageList.setPendingMove}
