@@ -49,38 +49,45 @@ const RootStore = types
   .actions(self => {
     const {database, mediaStorage, wakeLock} = getEnv(self);
 
-    return {
-      afterCreate() {
-        addDisposer(
-          self,
-          reaction(
-            () => self.needsWakeLock,
-            isActive => wakeLock.setActive(isActive),
-          ),
-        );
-      },
+    function bindWakeLock() {
+      addDisposer(
+        self,
+        reaction(
+          () => self.needsWakeLock,
+          isActive => wakeLock.setActive(isActive),
+        ),
+      );
+    }
 
-      /** Sets `isReady` when the Library can show, and resolves after the deferred work. */
-      startApp: flow(function* () {
+    return {
+      /** Sets `isReady` or `startupError`. It creates only the stores that the Library needs. */
+      openLibrary: flow(function* () {
         self.startupError = null;
         try {
           yield Promise.all([database.open(), self.settings.loadSettings()]);
           yield mediaStorage.loadGeneration();
           yield self.library.loadLibrary();
+          self.isReady = true;
         } catch (error) {
           logError(error);
           self.startupError = error;
-          return;
         }
-        self.isReady = true;
-        yield Promise.all([
-          mediaStorage.removeAbandonedFiles(),
-          self.recorder.recoverUnfinishedClips(),
-          self.reminders.rescheduleReminders(),
-          self.backup.loadBackupStatus(),
-        ]);
-        self.search.scheduleIndexing();
       }),
+
+      /** Opens the library, then does the work that the first screen does not wait for. */
+      async startApp() {
+        await self.openLibrary();
+        if (self.isReady) {
+          bindWakeLock();
+          await Promise.all([
+            mediaStorage.removeAbandonedFiles(),
+            self.recorder.recoverUnfinishedClips(),
+            self.reminders.rescheduleReminders(),
+            self.backup.loadBackupStatus(),
+          ]);
+          self.search.scheduleIndexing();
+        }
+      },
 
       /** `appState` is React Native's: 'active', 'inactive' or 'background'. */
       async handleAppStateChange(appState) {

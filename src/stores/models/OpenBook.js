@@ -34,7 +34,7 @@ const OpenBook = types
   }))
   .actions(self => {
     const {database} = getEnv(self);
-    const {autosave, library, openPages, search, settings} = getStores(self);
+    const {library, openPages, settings} = getStores(self);
     let isAddingPage = false;
 
     function savePosition() {
@@ -49,8 +49,11 @@ const OpenBook = types
     return {
       /** Ends editing, saves, and schedules search indexing. */
       async leavePage() {
+        const {autosave, search} = getStores(self);
         self.editor.releaseDocument();
-        self.currentPage?.checklist.editor.stopEditing();
+        if (self.currentPage?.type === 'checklist') {
+          self.currentPage.checklist.editor.stopEditing();
+        }
         await autosave.flushEdits();
         search.scheduleIndexing();
       },
@@ -60,7 +63,9 @@ const OpenBook = types
         self.currentIndex = clampNumber(index, 0, self.pageCount - 1);
         const pageId = self.pageIds[self.currentIndex];
         if (pageId !== self.currentPage?.id) {
-          self.leavePage();
+          if (self.currentPage !== null) {
+            self.leavePage();
+          }
           self.currentPage =
             pageId === undefined ? null : openPages.getPage(pageId);
         }
