@@ -9,6 +9,7 @@ import {createStylesHook} from '../../theme/use_theme';
 import {formatDuration} from '../../utils/formatting';
 import {useStore} from '../app_context';
 import IconButton from '../common/icon_button';
+import {useCancelDoubleTap} from '../pages/zoom_area';
 import AudioCard from './audio_card';
 import PlaybackControls from './playback_controls';
 import SeekBar from './seek_bar';
@@ -42,6 +43,7 @@ function AudioPlayerCard({
 }) {
   const {player} = useStore();
   const styles = useStyles();
+  const cancelDoubleTap = useCancelDoubleTap();
   const [draggedPositionMs, setDraggedPositionMs] = useState(null);
   useStopWhenHidden(filePath, isVisible);
 
@@ -67,6 +69,7 @@ function AudioPlayerCard({
       icon={isPlaying ? PauseIcon : PlayIcon}
       color={isPlaying ? 'onAccent' : 'accentText'}
       label={`${isPlaying ? 'Pause' : 'Play'} ${title}`}
+      onPressIn={cancelDoubleTap}
       onPress={() =>
         isPlaying ? player.pausePlayback() : player.playFile(filePath)
       }

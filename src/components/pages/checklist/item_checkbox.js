@@ -3,12 +3,14 @@ import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import {RADIUS} from '../../../theme/metrics';
 import {createStylesHook, useTheme} from '../../../theme/use_theme';
 import Touchable from '../../common/touchable';
+import {useCancelDoubleTap} from '../zoom_area';
 import {getCheckboxMetrics, ROW_MARGIN} from './item_metrics';
 
 /** Without `onPress`, it only shows the state. */
 export default function ItemCheckbox({label, isChecked, textScale, onPress}) {
   const {colors} = useTheme();
   const styles = useStyles();
+  const cancelDoubleTap = useCancelDoubleTap();
   const {size, targetWidth} = getCheckboxMetrics(textScale);
   const targetProps = {
     role: 'checkbox',
@@ -29,7 +31,11 @@ export default function ItemCheckbox({label, isChecked, textScale, onPress}) {
   );
 
   return onPress ? (
-    <Touchable {...targetProps} label={label} onPress={onPress}>
+    <Touchable
+      {...targetProps}
+      label={label}
+      onPressIn={cancelDoubleTap}
+      onPress={onPress}>
       {circle}
     </Touchable>
   ) : (
