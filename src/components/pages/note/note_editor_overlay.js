@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {EDITOR_HTML} from '../../../editor/editor_html.generated';
 import {useTheme} from '../../../theme/use_theme';
 import {useServices} from '../../app_context';
-import {PAGE_CONTENT_INSETS} from '../../reader/page_surface';
+import {PAGE_CONTENT_INSETS, PAGE_CORNERS} from '../../reader/page_surface';
 import {useTextScale} from '../../common/use_text_scale';
 
 /** The reader's one WebView. It stays mounted, and covers the note's body while editing. */
@@ -41,7 +41,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 4,
+    bottom: 0,
+    borderBottomRightRadius: PAGE_CORNERS.borderBottomRightRadius,
+    overflow: 'hidden',
   },
   hidden: {opacity: 0, pointerEvents: 'none'},
 });
