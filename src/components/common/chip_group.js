@@ -2,35 +2,32 @@ import {View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/use_theme';
 import AppText from './app_text';
-import Touchable from './touchable';
+import RadioGroup from './radio_group';
 
-/** A single choice among `options`, each `{value, label}`. */
-export default function ChipGroup({label, options, value, onChange}) {
+/** A RadioGroup that draws each option as a chip. */
+export default function ChipGroup(groupProps) {
   const styles = useStyles();
+
+  function renderChip({label}, isSelected) {
+    return (
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText
+          variant="detailStrong"
+          color={isSelected ? 'accentText' : 'text'}
+          numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    );
+  }
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            label={option.label}
-            onPress={() => onChange(option.value)}
-            style={styles.target}>
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText
-                variant="detailStrong"
-                color={isSelected ? 'accentText' : 'text'}
-                numberOfLines={1}>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...groupProps}
+      renderOption={renderChip}
+      style={styles.group}
+      optionStyle={styles.target}
+    />
   );
 }
 

@@ -4,41 +4,40 @@ import {BOOK_COLORS} from '../../theme/colors';
 import {RADIUS} from '../../theme/metrics';
 import {useTheme} from '../../theme/use_theme';
 import {ICON_TARGET_STYLE} from '../common/icon_button';
-import Touchable from '../common/touchable';
+import RadioGroup from '../common/radio_group';
+
+const OPTIONS = BOOK_COLORS.map(({hex, name}) => ({value: hex, label: name}));
 
 export default function ColorPicker({value, onChange}) {
   const {colors} = useTheme();
+
+  function renderSwatch({value: color}, isSelected) {
+    return (
+      <View style={[styles.outline, isSelected && {borderColor: color}]}>
+        <View style={[styles.swatch, {backgroundColor: color}]}>
+          {isSelected && (
+            <CheckIcon size={18} color={colors.coverLabel} strokeWidth={2.5} />
+          )}
+        </View>
+      </View>
+    );
+  }
+
   return (
-    <View role="radiogroup" aria-label="Colour" style={styles.group}>
-      {BOOK_COLORS.map(color => {
-        const isSelected = color.hex === value;
-        return (
-          <Touchable
-            key={color.hex}
-            role="radio"
-            aria-checked={isSelected}
-            label={color.name}
-            onPress={() => onChange(color.hex)}
-            style={[styles.target, isSelected && {borderColor: color.hex}]}>
-            <View style={[styles.swatch, {backgroundColor: color.hex}]}>
-              {isSelected && (
-                <CheckIcon
-                  size={18}
-                  color={colors.coverLabel}
-                  strokeWidth={2.5}
-                />
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      label="Colour"
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
+      renderOption={renderSwatch}
+      style={styles.group}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap'},
-  target: {
+  outline: {
     ...ICON_TARGET_STYLE,
     borderWidth: 2,
     borderColor: 'transparent',
