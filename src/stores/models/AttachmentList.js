@@ -21,7 +21,7 @@ const AttachmentList = types
     files: types.optional(AttachmentFiles, {}),
     importer: types.optional(AttachmentImporter, {}),
   })
-  // Not component state: the tray is unmounted while the link editor's keyboard shows.
+  // Not component state: the link editor and the importer set it from outside the tray.
   .volatile(() => ({shouldScrollToEnd: false}))
   .views(self => ({
     get pageId() {
